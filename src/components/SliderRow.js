@@ -1,0 +1,51 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SIZE } from '../constants/layout';
+import { useTheme } from '../contexts/ThemeContext';
+import { Row } from './Row';
+
+/** `onValueChange` follows the finger; `onCommit` is called when it lifts. */
+export function SliderRow({
+  title,
+  value,
+  min,
+  max,
+  step = 1,
+  format = String,
+  onValueChange,
+  onCommit,
+  disabled,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const [dragged, setDragged] = useState(null);
+  const shown = format(dragged ?? value);
+
+  const slider = (
+    <Slider
+      style={styles.slider}
+      aria-label={title}
+      aria-valuetext={shown}
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      disabled={disabled}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.track}
+      thumbTintColor={colors.accent}
+      onValueChange={(next) => {
+        setDragged(next);
+        onValueChange?.(next);
+      }}
+      onSlidingComplete={(next) => {
+        onCommit?.(next);
+        setDragged(null);
+      }}
+    />
+  );
+  return <Row title={title} value={shown} disabled={disabled} below={slider} {...props} />;
+}
+
+const styles = StyleSheet.create({ slider: { height: SIZE.target } });
