@@ -1,0 +1,8 @@
+import { createThemedStyles } from '../../contexts/ThemeContext';
+
+export const ORDER_ROW_HEIGHT = 64;
+
+export const useStyles = createThemedStyles(({ colors }) => ({
+  orderRow: { flex: 1, justifyContent: 'center', backgroundColor: colors.surface },
+  divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

@@ -1,0 +1,6 @@
+export const createZhuyinComposer = ({ field }) => ({
+  type: ({ text }) => field.commit(text),
+  backspace: () => false,
+  enter: () => false,
+  settle() {},
+});

@@ -1,0 +1,6 @@
+export const createJapaneseComposer = ({ field }) => ({
+  type: ({ text }) => field.commit(text),
+  backspace: () => false,
+  enter: () => false,
+  settle() {},
+});

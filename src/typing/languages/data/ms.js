@@ -1,0 +1,7 @@
+import { QWERTY } from '../rows';
+
+export const layouts = {
+  qwerty: {
+    rows: QWERTY,
+  },
+};
