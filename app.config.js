@@ -1,0 +1,22 @@
+const { version } = require('./package.json');
+
+module.exports = {
+  name: 'Coral Keyboard',
+  slug: 'coral-keyboard',
+  scheme: 'coralkeyboard',
+  version,
+  platforms: ['android', 'web'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  android: {
+    package: 'app.coralkeyboard',
+    versionCode: 1,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/foreground.png',
+      backgroundImage: './assets/icons/background.png',
+      monochromeImage: './assets/icons/monochrome.png',
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/icons/favicon.png' },
+};

@@ -1,0 +1,1 @@
+export const SOUNDS = ['click', 'typewriter', 'pop', 'wood', 'chime', 'thock'];
