@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { KeysLayer } from './KeysLayer';
+import { MovieLayer } from './MovieLayer';
+import { PressLayer } from './PressLayer';
+import { RainbowLayer } from './RainbowLayer';
+import { useMotionAllowed } from './useMotionAllowed';
+import { useOutfit } from './useOutfit';
+
+/**
+ * The live keyboard, as a stack of canvases that each repaint alone. It fills the geometry and the headroom
+ * above it. Without `showKeys` it is the ground for a panel.
+ */
+export const SkinCanvas = memo(function SkinCanvas({
+  skin,
+  night,
+  geometry,
+  shift = 'off',
+  presses,
+  animate = true,
+  showKeys = true,
+}) {
+  const outfit = useOutfit(skin, night);
+  const playing = useMotionAllowed() && animate;
+  const moving = outfit.background.type === 'video' && Boolean(outfit.background.uri);
+  const size = { width: geometry.width, height: geometry.height + geometry.headroom };
+
+  return (
+    <View style={{ position: 'absolute', left: 0, top: 0, ...size, pointerEvents: 'none' }}>
+      {outfit.keyStyle === 'rgb' && <RainbowLayer geometry={geometry} playing={playing && showKeys} />}
+      {moving && <MovieLayer outfit={outfit} geometry={geometry} showKeys={showKeys} playing={playing} />}
+      <KeysLayer outfit={outfit} moving={moving} geometry={geometry} shift={shift} showKeys={showKeys} />
+      {presses && (
+        <PressLayer outfit={outfit} geometry={geometry} shift={shift} presses={presses} playing={playing} />
+      )}
+    </View>
+  );
+});

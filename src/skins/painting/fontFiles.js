@@ -1,0 +1,23 @@
+// `scale` evens out the faces' apparent sizes. Roboto comes first and stands in for letters that the others lack.
+export const FONT_FILES = {
+  modern: { scale: 1, source: () => require('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf') },
+  soft: { scale: 0.95, source: () => require('@expo-google-fonts/comfortaa/700Bold/Comfortaa_700Bold.ttf') },
+  serif: { scale: 1.02, source: () => require('@expo-google-fonts/lora/600SemiBold/Lora_600SemiBold.ttf') },
+  mono: {
+    scale: 0.97,
+    source: () => require('@expo-google-fonts/jetbrains-mono/600SemiBold/JetBrainsMono_600SemiBold.ttf'),
+  },
+  narrow: { scale: 0.96, source: () => require('@expo-google-fonts/oswald/500Medium/Oswald_500Medium.ttf') },
+  hand: { scale: 1.28, source: () => require('@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf') },
+  script: {
+    scale: 0.95,
+    source: () => require('@expo-google-fonts/pacifico/400Regular/Pacifico_400Regular.ttf'),
+  },
+  pixel: {
+    scale: 0.7,
+    lift: -0.16,
+    source: () => require('@expo-google-fonts/press-start-2p/400Regular/PressStart2P_400Regular.ttf'),
+  },
+};
+
+export const PLAIN_FONT = 'modern';

@@ -1,0 +1,69 @@
+import { createStore } from 'zustand/vanilla';
+
+import { FONT_FILES, PLAIN_FONT } from './fontFiles';
+
+// On Android this is the system's own face, with its fallback for every script behind it.
+const SYSTEM_FAMILY = 'sans-serif';
+
+/**
+ * Loads a font the first time that some text needs it. `store` changes when the last one asked for has
+ * arrived, which is the cue to draw again.
+ */
+export function createFontLibrary({ Skia, loadData, scriptFontsFor }) {
+  const provider = Skia.TypefaceFontProvider.Make();
+  const store = createStore(() => ({ version: 0 }));
+  const typefaces = new Map();
+  const loading = new Map();
+
+  async function load(family, source) {
+    const data = await loadData(source);
+    const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(data);
+    data.dispose();
+    provider.registerFont(typeface, family);
+    return typeface;
+  }
+
+  /** The typeface; null if it could not be loaded; undefined while it is on its way. */
+  function request(family, source) {
+    if (!typefaces.has(family) && !loading.has(family)) {
+      const settle = (typeface) => {
+        typefaces.set(family, typeface);
+        loading.delete(family);
+        if (loading.size === 0) store.setState(({ version }) => ({ version: version + 1 }));
+      };
+      loading.set(
+        family,
+        load(family, source).then(settle, () => settle(null)),
+      );
+    }
+    return typefaces.get(family);
+  }
+
+  const requestFont = (id) => request(id, FONT_FILES[id].source());
+  const covers = (typeface, text) => Boolean(typeface) && !typeface.getGlyphIDs(text).includes(0);
+
+  /** The families that set the text, or null until they have loaded. A label never mixes in a display face. */
+  function faceFor(fontId, text) {
+    const typeface = requestFont(fontId);
+    if (typeface === undefined) return null;
+    if (covers(typeface, text)) return { lift: 0, ...FONT_FILES[fontId], families: [fontId] };
+
+    const scripts = scriptFontsFor(text);
+    const loaded = [requestFont(PLAIN_FONT), ...scripts.map(({ family, source }) => request(family, source))];
+    if (loaded.includes(undefined)) return null;
+    return {
+      lift: 0,
+      scale: 1,
+      families: [PLAIN_FONT, ...scripts.map(({ family }) => family), SYSTEM_FAMILY],
+    };
+  }
+
+  return {
+    store,
+    faceFor,
+    // One builder serves every label: CanvasKit leaks a font collection for each one made.
+    builder: Skia.ParagraphBuilder.Make({ maxLines: 1 }, provider),
+    isLoading: () => loading.size > 0,
+    loaded: () => Promise.all(loading.values()),
+  };
+}

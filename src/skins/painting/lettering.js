@@ -1,0 +1,39 @@
+// Text is set once at this size and scaled, so that no position is rounded to a whole unit.
+const SET_SIZE = 100;
+const NO_WRAP = 100 * SET_SIZE;
+// From a label's visual centre down to its baseline, in ems: between the middles of 'x' and 'X'.
+const BASELINE = 0.31;
+const MEDIUM = 500;
+
+function setParagraph(pen, { builder }, text, { families }, paint) {
+  builder.reset();
+  const style = { fontFamilies: families, fontSize: SET_SIZE, fontStyle: { weight: MEDIUM } };
+  builder.pushStyle(style, pen.paint(paint), pen.paint({ alpha: 0 }));
+  builder.addText(text);
+  const paragraph = pen.keep(builder.build());
+  paragraph.layout(NO_WRAP);
+  return paragraph;
+}
+
+/** How far an outline reaches beyond letters of that size. */
+const outlineReach = (size) => Math.min(1.6, 0.75 + size * 0.035);
+
+/** Draws text centred on (x, y), shrunk to fit `width`. Draws nothing while its font is loading. */
+export function paintText(pen, { fonts, fontId }, text, { x, y, size, width }, { ink, outline }) {
+  const face = fonts.faceFor(fontId, text);
+  if (!face) return;
+  const letters = setParagraph(pen, fonts, text, face, { color: ink });
+  const [line] = letters.getLineMetrics();
+  if (!line) return;
+
+  const scale = Math.min((size * face.scale) / SET_SIZE, width / line.width);
+  const fitted = (scale * SET_SIZE) / face.scale;
+  const baseline = y + fitted * BASELINE - scale * SET_SIZE * face.lift;
+  pen.at({ x: x - (line.width * scale) / 2, y: baseline - line.baseline * scale, scale }, () => {
+    if (outline) {
+      const stroke = (2 * outlineReach(fitted)) / scale;
+      setParagraph(pen, fonts, text, face, { color: outline, stroke }).paint(pen.canvas, 0, 0);
+    }
+    letters.paint(pen.canvas, 0, 0);
+  });
+}
