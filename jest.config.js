@@ -9,7 +9,7 @@ module.exports = {
       testMatch: ['**/*.test.js', '!**/*.native.test.js'],
       transform: {
         '\\.js$': '<rootDir>/test/esbuildTransformer.js',
-        '\\.(webp|png|ttf|wav|bin)$': 'jest-expo/src/preset/assetFileTransformer.js',
+        '\\.(webp|png|ttf|woff2|wav|bin)$': 'jest-expo/src/preset/assetFileTransformer.js',
       },
     },
     {
