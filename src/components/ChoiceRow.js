@@ -15,12 +15,17 @@ export function ChoiceRow({ title, options, value, onValueChange, disabled, ...p
           icon={option.icon}
           selected={option.value === value}
           disabled={disabled}
+          style={disabled && styles.chip}
           onPress={() => onValueChange(option.value)}
         />
       ))}
     </ChipRow>
   );
-  return <Row title={title} below={chips} {...props} />;
+  return <Row title={title} below={chips} disabled={disabled} {...props} />;
 }
 
-const styles = StyleSheet.create({ chips: { paddingVertical: SPACE.xs } });
+const styles = StyleSheet.create({
+  chips: { paddingVertical: SPACE.xs },
+  // A disabled row is dimmed as a whole.
+  chip: { opacity: 1 },
+});

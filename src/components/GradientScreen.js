@@ -22,11 +22,17 @@ function Heading({ title, subtitle }) {
 export function GradientScreen({ title, subtitle, children, ...props }) {
   const styles = useStyles();
   const { gradient } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const clearOfBars = {
+    marginTop: top + SIZE.header,
+    marginRight: right,
+    marginBottom: bottom,
+    marginLeft: left,
+  };
   return (
     <LinearGradient colors={gradient} start={{ x: 0.1, y: 0 }} end={{ x: 0.9, y: 1 }} style={styles.fill}>
       <ThemeProvider onGradient>
-        <Screen style={{ marginTop: top + SIZE.header }} contentStyle={styles.content} {...props}>
+        <Screen style={clearOfBars} contentStyle={styles.content} {...props}>
           {title ? <Heading title={title} subtitle={subtitle} /> : null}
           {children}
         </Screen>

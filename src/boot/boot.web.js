@@ -1,0 +1,20 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { AppRegistry } from 'react-native';
+
+const KEEPS_FOCUS = '#keyboard, button, [role=switch], [role=radio], [role=slider], [role=tab]';
+
+// On a phone, tapping a key or a control leaves the cursor in its field.
+function keepFocusInField(event) {
+  if (event.target.closest(KEEPS_FOCUS)) event.preventDefault();
+}
+
+/** Does what Android does for the two roots. Skia must load before any module that imports it. */
+export async function boot(registerRoots) {
+  // Without Skia the keyboard falls back to plain keys, and says so.
+  await Promise.allSettled([LoadSkiaWeb({ locateFile: (file) => `/${file}` })]);
+  registerRoots();
+  document.addEventListener('mousedown', keepFocusInField, true);
+  AppRegistry.registerComponent('Dock', () => require('./BrowserDock').BrowserDock);
+  AppRegistry.runApplication('Dock', { rootTag: document.getElementById('keyboard') });
+  AppRegistry.runApplication('main', { rootTag: document.getElementById('root') });
+}
