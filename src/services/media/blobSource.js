@@ -1,0 +1,4 @@
+export const blobSource = (blob) => ({
+  size: blob.size,
+  read: async (start, length) => new Uint8Array(await blob.slice(start, start + length).arrayBuffer()),
+});
