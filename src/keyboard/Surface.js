@@ -1,5 +1,7 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { host } from '../../modules/keyboard-host';
+import { isLight } from '../skins/contrast';
 import { paletteFor } from '../skins/palette';
 import { PaletteContext, useKeyboard, useKeyboardView } from './contexts';
 import { SpokenKeys } from './keys/SpokenKeys';
@@ -55,10 +57,15 @@ function Board({ Keys, skin, night, shown, preview, geometry }) {
 }
 
 /** The toolbar, keys and panels in one skin. `Keys` draws the skin, and its children between keys and popups. */
-export function Surface({ skin, night, ...props }) {
+export function Surface({ skin, night, preview, ...props }) {
   const keyboard = useKeyboard();
   const geometry = useKeyboardView((view) => view.geometry);
   const palette = useMemo(() => paletteFor(skin, night), [skin, night]);
+
+  // The system's navigation buttons lie on the keyboard's ground.
+  useEffect(() => {
+    if (!preview) host.setLightBackground(isLight(palette.ground));
+  }, [preview, palette]);
 
   return (
     <PaletteContext value={palette}>
@@ -66,7 +73,7 @@ export function Surface({ skin, night, ...props }) {
         style={styles.board}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && keyboard.resize(layout.width)}
       >
-        {geometry && <Board skin={skin} night={night} geometry={geometry} {...props} />}
+        {geometry && <Board skin={skin} night={night} preview={preview} geometry={geometry} {...props} />}
       </View>
     </PaletteContext>
   );
