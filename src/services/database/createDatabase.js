@@ -4,7 +4,7 @@ import { unavailable } from './failures';
 import { MIGRATIONS } from './migrations';
 
 // Deleted text must leave the disk: freed space is zeroed, and the journal is emptied by every commit.
-// A write-ahead log would keep old pages. docs/storage.md explains the page size.
+// A write-ahead log would keep old pages. Small pages keep the padding of clips small.
 const PRAGMAS = `
   PRAGMA page_size = 1024;
   PRAGMA secure_delete = ON;

@@ -1,6 +1,6 @@
 /**
  * Entry N takes the database from version N to N + 1, inside one transaction.
- * A released entry never changes: add another, and a sample of it beside test/fixtures/storage-v1.js.
+ * A released entry never changes: add another, and a sample of it beside test/fixtures/storage-v1/.
  */
 export const MIGRATIONS = [
   `
@@ -25,6 +25,8 @@ export const MIGRATIONS = [
   CREATE INDEX snippets_by_category ON snippets (category_id, position);
   CREATE INDEX snippets_by_age ON snippets (created_at);
 
+  -- SQLite leaves stale copies of rows behind when it rebalances pages, even with secure_delete.
+  -- A page of padding puts each clip's text on overflow pages, which never move and are zeroed when freed.
   CREATE TABLE clips (
     id TEXT PRIMARY KEY DEFAULT (lower(hex(randomblob(8)))),
     sequence INTEGER NOT NULL UNIQUE,

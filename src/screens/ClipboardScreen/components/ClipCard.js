@@ -1,0 +1,35 @@
+import { Text, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { COPIED_AT_FORMAT } from '../constants';
+import { useStyles } from '../styles';
+
+const copiedAtFormat = new Intl.DateTimeFormat(undefined, COPIED_AT_FORMAT);
+
+export function ClipCard({ clip, togglePin, saveAsSnippet, remove }) {
+  const styles = useStyles();
+  const { preview, pinned, copiedAt } = clip;
+  return (
+    <Card role="listitem">
+      <Text style={styles.preview} numberOfLines={3}>
+        {preview}
+      </Text>
+      <View style={styles.actions}>
+        <Text style={styles.time}>{pinned ? 'Pinned' : copiedAtFormat.format(copiedAt)}</Text>
+        <IconButton
+          icon={pinned ? 'pin' : 'pin-outline'}
+          label={`${pinned ? 'Unpin' : 'Pin'} ${preview}`}
+          active={pinned}
+          onPress={() => togglePin(clip)}
+        />
+        <IconButton
+          icon="bookmark-outline"
+          label={`Save as snippet: ${preview}`}
+          onPress={() => saveAsSnippet(clip)}
+        />
+        <IconButton icon="trash-outline" label={`Delete ${preview}`} onPress={() => remove(clip)} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { services } from '../../services';
+import { RETENTIONS } from '../../services/clips/retention';
+import { useClipList } from '../../services/hooks/useLists';
+import { usePremiumPrompt } from '../PremiumScreen/usePremiumPrompt';
+
+const { clips, notices, settings, snippets } = services;
+
+export function useClipboard() {
+  const list = useClipList();
+  const retention = useStore(settings.store, (state) => state.clipRetention);
+  const premium = useStore(services.premium.store, (state) => state.premium);
+  const confirm = useConfirm();
+  const { report } = usePremiumPrompt();
+
+  useFocusEffect(
+    useCallback(() => {
+      clips.purge();
+    }, []),
+  );
+
+  const confirmDeletion = (title, message) =>
+    confirm({ title, message, confirmLabel: 'Delete', destructive: true });
+
+  async function setRetention(clipRetention) {
+    const { label } = RETENTIONS[clipRetention];
+    const loses = await clips.wouldExpire(clipRetention);
+    if (
+      loses &&
+      !(await confirmDeletion('Delete older copies?', `Unpinned copies older than ${label} go now.`))
+    ) {
+      return;
+    }
+    await settings.update({ clipRetention });
+    await clips.purge();
+  }
+
+  async function clearUnpinned() {
+    if (await confirmDeletion('Clear unpinned copies?', 'Pinned copies stay.')) await clips.clearUnpinned();
+  }
+
+  async function remove({ id, pinned, preview }) {
+    if (!pinned || (await confirmDeletion('Delete this pinned copy?', preview))) await clips.remove(id);
+  }
+
+  async function saveAsSnippet({ id }) {
+    const body = await clips.read(id);
+    if (body !== null && report(await snippets.save({ title: '', body }))) notices.post('Saved as a snippet');
+  }
+
+  const togglePin = ({ id, pinned }) => (pinned ? clips.unpin(id) : clips.pin(id));
+
+  return {
+    list,
+    retention,
+    premium,
+    setRetention,
+    clearUnpinned,
+    actions: { togglePin, saveAsSnippet, remove },
+  };
+}

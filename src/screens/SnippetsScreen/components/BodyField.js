@@ -1,0 +1,58 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { TextField } from '../../../components/TextField';
+import { countCharacters } from '../../../services/characters';
+import { PLACEHOLDERS } from '../../../services/snippets/placeholders';
+import { MAX_BODY } from '../../../services/snippets/rules';
+import { useStyles } from '../styles';
+
+const caretAt = (index) => ({ start: index, end: index });
+
+/** The snippet's text, with chips that put a placeholder at the cursor. */
+export function BodyField({ ref, value, readOnly, onChangeText, ...props }) {
+  const styles = useStyles();
+  const cursor = useRef(caretAt(value.length));
+  // Set only after a chip: a selection that is always controlled fights the keyboard's own edits.
+  const [selection, setSelection] = useState(undefined);
+
+  function insert(placeholder) {
+    const { start, end } = cursor.current;
+    cursor.current = caretAt(start + placeholder.length);
+    onChangeText(value.slice(0, start) + placeholder + value.slice(end));
+    setSelection(cursor.current);
+    ref.current.focus();
+  }
+
+  function follow({ nativeEvent }) {
+    cursor.current = nativeEvent.selection;
+    setSelection(undefined);
+  }
+
+  return (
+    <View>
+      <TextField
+        ref={ref}
+        multiline
+        label="Text"
+        value={value}
+        counter={`${countCharacters(value)}/${MAX_BODY}`}
+        readOnly={readOnly}
+        selection={selection}
+        inputStyle={styles.body}
+        onChangeText={onChangeText}
+        onSelectionChange={follow}
+        {...props}
+      />
+      {!readOnly && (
+        <ChipRow wrap label="Placeholders, filled in when the snippet is inserted">
+          {PLACEHOLDERS.map((placeholder) => (
+            <Chip key={placeholder} label={placeholder} onPress={() => insert(placeholder)} />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}

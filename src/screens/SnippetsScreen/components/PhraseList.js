@@ -1,0 +1,27 @@
+import { ScrollView, Text } from 'react-native';
+
+import { Group } from '../../../components/Group';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { QUICK_PHRASES } from '../../../services/snippets/quickPhrases';
+import { useStyles } from '../styles';
+
+export function PhraseList({ onCopy }) {
+  const styles = useStyles();
+  return (
+    <ScrollView contentContainerStyle={styles.list}>
+      <Text style={styles.note}>These are ready on the keyboard. Copy one to make it your own.</Text>
+      <Group>
+        {QUICK_PHRASES.map((phrase) => (
+          <Row key={phrase} title={phrase}>
+            <IconButton
+              icon="duplicate-outline"
+              label={`Copy to snippets: ${phrase}`}
+              onPress={() => onCopy(phrase)}
+            />
+          </Row>
+        ))}
+      </Group>
+    </ScrollView>
+  );
+}
