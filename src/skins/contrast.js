@@ -37,6 +37,9 @@ function shade(color, lightness, saturation) {
 export const deep = (color) => shade(color, 12, 55);
 export const pale = (color) => shade(color, 97, 70);
 
+export const darker = (color, amount) => colord(color).darken(amount).toHex();
+export const lighter = (color, amount) => colord(color).lighten(amount).toHex();
+
 const worstContrast = (ink, behind) => Math.min(...behind.map((color) => contrast(ink, color)));
 
 /** An ink that reads on every colour that may lie behind it, tinted after `hue`; null if there is none. */

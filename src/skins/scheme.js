@@ -1,23 +1,36 @@
 import { isPicture, parseGradient, parsePattern } from './background';
 import { findPicture } from './catalogue';
-import { BLACK, WHITE, blend, contrast, deep, inkOn, isLight, mutedInk, pale, ramp } from './contrast';
+import {
+  BLACK,
+  WHITE,
+  blend,
+  contrast,
+  darker,
+  deep,
+  inkOn,
+  isLight,
+  lighter,
+  mutedInk,
+  pale,
+  ramp,
+} from './contrast';
 
 /** Glass holds whatever shows through it between these two greys' luminances, so one ink reads on all of it. */
 export const GLASS_RANGE = { dark: [BLACK, '#696969'], light: ['#b4b4b4', WHITE] };
 /** Over a moving picture, a veil of this alpha does the same job. */
 export const VEIL_ALPHA = 0.75;
 
-/** The background's colours: `all` that may appear anywhere in it, and the one that stands for it. */
+/** The background's colours: `all` that may appear in it, and the one that stands for it. `busy` ones have detail. */
 function groundOf(background) {
   const { type, value } = background;
   if (type === 'color') return { color: value, all: [value] };
   if (isPicture(background)) {
     const color = type === 'artwork' ? (findPicture(value)?.averageColor ?? '#3c4250') : value;
-    return { color, all: ramp(BLACK, WHITE) };
+    return { color, all: ramp(BLACK, WHITE), busy: true };
   }
   if (type === 'pattern') {
     const { ground, ink } = parsePattern(value);
-    return { color: ground, all: ramp(ground, ink, 12) };
+    return { color: ground, all: ramp(ground, ink, 12), busy: true };
   }
   const { colors } = parseGradient(value);
   const all = colors.slice(1).flatMap((color, index) => ramp(colors[index], color, 12));
@@ -41,7 +54,7 @@ function glassOf({ keyColor, opacity }, ground) {
 }
 
 function outlined(ground, hue) {
-  const [ink, outline] = contrast(ground.color, WHITE) < 1.9 ? [deep(hue), WHITE] : [WHITE, deep(hue)];
+  const [ink, outline] = contrast(ground.color, WHITE) < 2.6 ? [deep(hue), WHITE] : [WHITE, deep(hue)];
   return { ink, mutedInk: ink, outline };
 }
 
@@ -60,7 +73,7 @@ function functionColor({ keyColor, accentColor }, ground) {
   if (contrast(keyColor, ground.color) > 2.2) return blend(keyColor, accentColor, 0.2);
   if (!isLight(keyColor)) return blend(keyColor, ground.color, 0.48);
   const recessed = contrast(keyColor, ground.color) < 1.3 && ground.all.length === 1;
-  return recessed ? blend(ground.color, deep(ground.color), 0.11) : blend(keyColor, ground.color, 0.5);
+  return recessed ? darker(ground.color, 0.075) : blend(keyColor, ground.color, 0.5);
 }
 
 function restingFaces(skin, ground, glass) {
@@ -70,7 +83,7 @@ function restingFaces(skin, ground, glass) {
     const lettering = outlined(ground, hue);
     return {
       letter: { fill: keyColor, alpha: opacity * 0.002, ...lettering },
-      function: { fill: lettering.outline, alpha: 0.14 + opacity * 0.003, ...lettering },
+      function: { fill: lettering.outline, alpha: 0.16 + opacity * 0.003, ...lettering },
     };
   }
   if (keyStyle === 'frosted') {
@@ -89,7 +102,8 @@ function restingFaces(skin, ground, glass) {
 
 /** The toolbar and panels sit on the bare background where it is calm and one ink reads on it; else on glass. */
 function sheetOf({ background }, ground, glass) {
-  const calm = background.type === 'color' || background.type === 'gradient';
+  const calm =
+    background.type === 'pattern' ? contrast(ground.color, ground.all.at(-1)) < 1.65 : !ground.busy;
   const bareInk = calm ? inkOn(ground.all, ground.color) : null;
   if (bareInk) return { glazed: false, behind: ground.all, ink: bareInk, color: ground.color };
   return { glazed: true, behind: glass.behind, ink: glass.ink, color: glass.veil };
@@ -103,8 +117,8 @@ export function schemeFor(skin) {
   const sheet = sheetOf(skin, ground, glass);
   const solid = skin.keyStyle === 'solid' || skin.keyStyle === 'rgb';
   const base = solid ? skin.keyColor : blend(glass.veil, skin.keyColor, 0.35);
-  const raised = isLight(base) ? blend(base, WHITE, 0.6) : blend(base, WHITE, 0.13);
-  const held = isLight(base) ? blend(base, deep(ground.color), 0.18) : blend(base, WHITE, 0.2);
+  const raised = isLight(base) ? blend(base, WHITE, 0.6) : lighter(base, 0.11);
+  const held = isLight(base) ? darker(blend(base, ground.color, 0.3), 0.15) : lighter(base, 0.18);
   const action = opaqueFace(skin.accentColor);
   return {
     ground,

@@ -18,9 +18,9 @@ export const COLOR_DESIGNS = [
 
 // prettier-ignore
 export const GRADIENT_DESIGNS = [
-  ['Afterglow', 'gradient 165,#35207e,#b72f7d,#f9814a', '#1c0b38', '#ffd27d', 'rounded modern circle glow click', { free, ...glass(34) }],
+  ['Afterglow', 'gradient 165,#2b1a72,#a82478,#f9814a', '#3a0b52', '#ffd27d', 'rounded modern circle glow click', { free, ...glass(30) }],
   ['Cotton Candy', 'gradient 120,#ffc4e1,#d9c8ff,#b5e6ff', '#ffffff', '#8a3fd1', 'pill soft cloud bubbles pop', { free, ...glass(55) }],
-  ['Lagoon', 'gradient 180,#0f9aa8,#075985,#082352', '#031c33', '#7df3e1', 'circle soft drop bubbles pop', glass(32)],
+  ['Lagoon', 'gradient 180,#067a88,#075985,#082352', '#0a4f78', '#7df3e1', 'circle soft drop bubbles pop', glass(32)],
   ['Borealis', 'gradient 35,#0a1033,#0b5d66,#39c98a', '#04141f', '#c9a7ff', 'arch modern star sparkle chime', glass(40)],
   ['Peach Fizz', 'gradient 150,#ffe5b8,#ffb49a,#ff8fa3', '#fffaf4', '#c23650', 'circle script heart bubbles pop', { opacity: 85 }],
   ['Graphite', 'gradient 180,#3b4049,#131519', '#4c535f', '#ff9f1c', 'keycap modern card none thock'],
@@ -32,18 +32,18 @@ export const GRADIENT_DESIGNS = [
 
 // prettier-ignore
 export const PATTERN_DESIGNS = [
-  ['Indigo Waves', 'pattern waves,#14284f,#3b5f9e', '#0b1834', '#f2c879', 'arch serif drop ripple wood', { free, opacity: 70 }],
-  ['Polka', 'pattern dots,#d93a3f,#fff1e6', '#fff8f0', '#22304a', 'circle script heart confetti pop'],
-  ['Deckchair', 'pattern stripes,#fdf8ec,#7fb8de', '#ffffff', '#d9482f', 'rounded soft circle ripple click', { opacity: 94 }],
-  ['Picnic', 'pattern gingham,#fffaf0,#e5655e', '#fffdf8', '#35753f', 'rounded hand heart petals wood', { opacity: 95 }],
-  ['Blueprint', 'pattern grid,#12459b,#4f80cf', '#ffffff', '#ffe08a', 'square mono card ripple click', { keyStyle: 'clear', opacity: 50 }],
-  ['Beehive', 'pattern honeycomb,#f6b727,#d98e0b', '#fff3cf', '#3d2608', 'hexagon soft drop glow pop', { opacity: 90 }],
-  ['Mint Zigzag', 'pattern chevron,#d8f5e7,#9fdfc6', '#ffffff', '#c93f62', 'pill modern circle confetti pop', glass(60)],
-  ['Bedtime', 'pattern stars,#191a45,#f3d98b', '#383a85', '#f3d98b', 'pill hand star sparkle chime', { opacity: 86 }],
-  ['Sweetheart', 'pattern hearts,#ffe3ea,#ff9db6', '#ffffff', '#cf2456', 'circle script heart hearts chime', { opacity: 88 }],
-  ['Terrazzo', 'pattern terrazzo,#f3e9dd,#d9825b', '#fffdf9', '#23635c', 'arch modern circle confetti thock', { opacity: 84 }],
-  ['Trail Map', 'pattern contours,#17302a,#4f8069', '#0c1d19', '#ff9b54', 'rounded narrow drop ripple wood', { opacity: 62 }],
-  ['Gatsby', 'pattern diamonds,#0f1113,#8f7335', '#1b1d21', '#e2bf6b', 'notched serif star sparkle typewriter', { opacity: 90 }],
+  ['Indigo Waves', 'pattern waves,#16305f,#2f4f8a', '#f7f1e1', '#c8402e', 'arch serif drop ripple wood', { free }],
+  ['Polka', 'pattern dots,#a81c27,#cc3743', '#fff8f0', '#ffb43b', 'circle script heart confetti pop'],
+  ['Deckchair', 'pattern stripes,#8ec7ea,#b9e0f5', '#ffffff', '#d13f28', 'rounded soft circle ripple click'],
+  ['Picnic', 'pattern gingham,#ffdcd2,#e5554f', '#fffdf8', '#35753f', 'rounded hand heart petals wood'],
+  ['Blueprint', 'pattern grid,#12459b,#2b5cb0', '#0a2c69', '#ffe08a', 'square mono card ripple click', { keyStyle: 'clear', opacity: 50 }],
+  ['Beehive', 'pattern honeycomb,#f6b727,#e39c12', '#fff3cf', '#3d2608', 'hexagon soft drop glow pop'],
+  ['Mint Zigzag', 'pattern chevron,#b4ead3,#86d3b4', '#ffffff', '#c2365a', 'pill modern circle confetti pop', glass(70)],
+  ['Bedtime', 'pattern stars,#191a45,#f3d98b', '#383a85', '#f3d98b', 'circle hand star sparkle chime'],
+  ['Sweetheart', 'pattern hearts,#ffc9d6,#ffa0b8', '#ffffff', '#cf2456', 'circle script heart hearts chime'],
+  ['Terrazzo', 'pattern terrazzo,#ecd5bd,#cf7048', '#fffdf9', '#23635c', 'arch modern circle confetti thock'],
+  ['Trail Map', 'pattern contours,#17302a,#2c4a3f', '#3a5f4f', '#ff9b54', 'rounded narrow drop ripple wood', { opacity: 80 }],
+  ['Gatsby', 'pattern diamonds,#0c0e10,#40351a', '#1f2126', '#e2bf6b', 'notched serif star sparkle typewriter'],
 ];
 
 // prettier-ignore

@@ -38,7 +38,7 @@ export function RainbowLayer({ geometry, playing }) {
 
   const frame = { left: MARGIN, top: geometry.headroom + MARGIN, width: geometry.width - 2 * MARGIN, height };
   return (
-    <View style={{ position: 'absolute', overflow: 'hidden', ...frame }}>
+    <View style={{ position: 'absolute', overflow: 'hidden', pointerEvents: 'none', ...frame }}>
       <Animated.View style={{ width, height, ...FLOW, animationPlayState: playing ? 'running' : 'paused' }}>
         <PictureView ref={view} width={width} height={height} still />
       </Animated.View>

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { KeysLayer } from './KeysLayer';
 import { MovieLayer } from './MovieLayer';
@@ -10,7 +10,7 @@ import { useOutfit } from './useOutfit';
 
 /**
  * The live keyboard, as a stack of canvases that each repaint alone. It fills the geometry and the headroom
- * above it. Without `showKeys` it is the ground for a panel.
+ * above it. Without `showKeys` it is the ground for a panel. `children` lie over the keys and under the popups.
  */
 export const SkinCanvas = memo(function SkinCanvas({
   skin,
@@ -20,6 +20,7 @@ export const SkinCanvas = memo(function SkinCanvas({
   presses,
   animate = true,
   showKeys = true,
+  children,
 }) {
   const outfit = useOutfit(skin, night);
   const playing = useMotionAllowed() && animate;
@@ -27,13 +28,18 @@ export const SkinCanvas = memo(function SkinCanvas({
   const size = { width: geometry.width, height: geometry.height + geometry.headroom };
 
   return (
-    <View style={{ position: 'absolute', left: 0, top: 0, ...size, pointerEvents: 'none' }}>
+    <View style={[styles.stack, size]}>
       {outfit.keyStyle === 'rgb' && <RainbowLayer geometry={geometry} playing={playing && showKeys} />}
       {moving && <MovieLayer outfit={outfit} geometry={geometry} showKeys={showKeys} playing={playing} />}
       <KeysLayer outfit={outfit} moving={moving} geometry={geometry} shift={shift} showKeys={showKeys} />
+      {children}
       {presses && (
         <PressLayer outfit={outfit} geometry={geometry} shift={shift} presses={presses} playing={playing} />
       )}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  stack: { position: 'absolute', left: 0, top: 0, pointerEvents: 'box-none' },
 });

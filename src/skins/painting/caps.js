@@ -46,7 +46,14 @@ function paintLip(pen, cap, { ground }, strength) {
 function paintSolid(pen, cap, face, scheme) {
   paintLip(pen, cap, scheme, face.alpha);
   paintFace(pen, cap, face);
-  if (!cap.top && !isLight(face.fill)) paintRim(pen, cap, WHITE, [0.15 * face.alpha, 0.03 * face.alpha]);
+  const light = isLight(face.fill);
+  if (scheme.ground.busy) {
+    // Detail behind a key would otherwise blur its edge.
+    const edge = light ? deep(scheme.ground.color) : blend(WHITE, scheme.faces.action.fill, 0.5);
+    pen.draw(cap.outline, { color: edge, alpha: (light ? 0.2 : 0.3) * face.alpha, stroke: 0.8 });
+  } else if (!cap.top && !light) {
+    paintRim(pen, cap, WHITE, [0.15 * face.alpha, 0.03 * face.alpha]);
+  }
 }
 
 export const CAP_PAINTERS = {
@@ -55,8 +62,8 @@ export const CAP_PAINTERS = {
   clear(pen, cap, face) {
     paintFace(pen, cap, face);
     // A light line on a dark one shows on any picture.
-    pen.draw(cap.outline, { color: BLACK, alpha: 0.1, stroke: 2.2 });
-    paintRim(pen, cap, WHITE, [0.75, 0.42], 0.9);
+    pen.draw(cap.outline, { color: BLACK, alpha: 0.09, stroke: 2.2 });
+    paintRim(pen, cap, WHITE, isLight(face.ink) ? [0.6, 0.3] : [0.95, 0.75], 0.9);
   },
   frosted(pen, cap, face, scheme) {
     paintLip(pen, cap, scheme, 0.6);

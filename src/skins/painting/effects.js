@@ -1,9 +1,10 @@
 import { colord } from 'colord';
 
-import { WHITE, blend } from '../contrast';
+import { lighter, withAlpha } from '../contrast';
 import { HEART, PETAL, SPARKLE, circle } from './outlines';
 import { createKit } from './pen';
 import { scatter } from './scatter';
+import { TileMode } from './skiaEnums';
 
 const RING = circle(0, 0, 30);
 const UP = -Math.PI / 2;
@@ -13,7 +14,7 @@ const ALL_ROUND = Math.PI * 2;
 // `fall` are in dp, `size` is their scale at birth and at death, and `spin` is in degrees.
 const EFFECTS = {
   ripple: { sprite: RING, stroke: 1.3, life: 420, count: 2, fan: 0, reach: 0, size: [0.55, 2.1] },
-  glow: { sprite: RING, halo: true, life: 460, count: 1, fan: 0, reach: 0, size: [1.3, 2.3] },
+  glow: { sprite: RING, halo: true, life: 460, count: 1, fan: 0, reach: 0, size: [1.4, 2.5] },
   sparkle: { sprite: SPARKLE, life: 520, count: 8, fan: ALL_ROUND, reach: 54, size: [0.42, 0.14], spin: 90 },
   hearts: { sprite: HEART, life: 680, count: 6, fan: 3.4, reach: 62, fall: -22, size: [0.14, 0.3], spin: 30 },
   bubbles: {
@@ -50,14 +51,14 @@ const EFFECTS = {
 };
 
 function colorsOf({ festive }, accent) {
-  if (!festive) return [accent, blend(accent, WHITE, 0.35)];
+  if (!festive) return [accent, lighter(accent, 0.16)];
   const { h } = colord(accent).toHsl();
   return [0, 70, 150, 220].map((turn) => colord({ h: h + turn, s: 90, l: 60 }).toHex());
 }
 
 function haloOf({ Skia, keep }, color) {
-  const colors = [0.7, 0.34, 0.1, 0].map((alpha) => Skia.Color(colord(color).alpha(alpha).toHex()));
-  return keep(Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, 30, colors, null, 0));
+  const colors = [0.85, 0.55, 0.2, 0].map((alpha) => Skia.Color(withAlpha(color, alpha)));
+  return keep(Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, 30, colors, null, TileMode.Clamp));
 }
 
 /** A tap effect made ready to draw on any thread, or null for none. The caller releases `owned`. */

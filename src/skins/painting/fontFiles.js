@@ -1,7 +1,10 @@
 // `scale` evens out the faces' apparent sizes. Roboto comes first and stands in for letters that the others lack.
 export const FONT_FILES = {
   modern: { scale: 1, source: () => require('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf') },
-  soft: { scale: 0.95, source: () => require('@expo-google-fonts/comfortaa/700Bold/Comfortaa_700Bold.ttf') },
+  soft: {
+    scale: 1.02,
+    source: () => require('@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf'),
+  },
   serif: { scale: 1.02, source: () => require('@expo-google-fonts/lora/600SemiBold/Lora_600SemiBold.ttf') },
   mono: {
     scale: 0.97,
@@ -10,7 +13,7 @@ export const FONT_FILES = {
   narrow: { scale: 0.96, source: () => require('@expo-google-fonts/oswald/500Medium/Oswald_500Medium.ttf') },
   hand: { scale: 1.28, source: () => require('@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf') },
   script: {
-    scale: 0.95,
+    scale: 0.9,
     source: () => require('@expo-google-fonts/pacifico/400Regular/Pacifico_400Regular.ttf'),
   },
   pixel: {

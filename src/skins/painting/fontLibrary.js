@@ -4,6 +4,7 @@ import { FONT_FILES, PLAIN_FONT } from './fontFiles';
 
 // On Android this is the system's own face, with its fallback for every script behind it.
 const SYSTEM_FAMILY = 'sans-serif';
+const GREEK = /[\u0370-\u03ff]/;
 
 /**
  * Loads a font the first time that some text needs it. `store` changes when the last one asked for has
@@ -40,7 +41,9 @@ export function createFontLibrary({ Skia, loadData, scriptFontsFor }) {
   }
 
   const requestFont = (id) => request(id, FONT_FILES[id].source());
-  const covers = (typeface, text) => Boolean(typeface) && !typeface.getGlyphIDs(text).includes(0);
+  // Many Latin fonts have π and μ, for mathematics, and no other Greek.
+  const sampleOf = (text) => (GREEK.test(text) ? `${text}λ` : text);
+  const covers = (typeface, text) => Boolean(typeface) && !typeface.getGlyphIDs(sampleOf(text)).includes(0);
 
   /** The families that set the text, or null until they have loaded. A label never mixes in a display face. */
   function faceFor(fontId, text) {

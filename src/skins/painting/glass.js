@@ -25,9 +25,17 @@ float3 holdUnder(float3 c, float ceiling) {
 
 half4 main(float2 point) {
   float3 color = scene.eval(point).rgb;
-  color = saturate(mix(float3(dot(color, LUMA)), color, 1.4));
-  color = toLinear(mix(mix(color, tint.rgb, tint.a), float3(1), 0.11));
-  color = light > 0.5 ? 1 - holdUnder(1 - color, 1 - limit) : holdUnder(color, limit);
+  color = saturate(mix(float3(dot(color, LUMA)), color, 1.5));
+  color = toLinear(mix(mix(color, tint.rgb, tint.a), float3(1), 0.1));
+  if (light > 0.5) {
+    color = 1 - holdUnder(1 - color, 1 - limit);
+  } else {
+    // Dimmed highlights turn to mud, so they take on the glass's own hue.
+    float3 hue = toLinear(tint.rgb) + 0.002;
+    float luma = dot(color, LUMA);
+    hue *= min(luma / dot(hue, LUMA), 1 / max(hue.r, max(hue.g, hue.b)));
+    color = holdUnder(mix(color, hue, 0.6 * smoothstep(limit * 0.7, limit * 2.6, luma)), limit);
+  }
   return half4(toGamma(saturate(color)), 1);
 }`;
 

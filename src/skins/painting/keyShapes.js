@@ -11,7 +11,8 @@ const inset = (box, left, top, right = left, bottom = top) => ({
 
 function circle(box, unit) {
   // Every cap is as tall as a letter's is wide, so that a row reads as one line of beads.
-  const height = Math.min(box.height, unit + 2.5);
+  // Crowded layouts get ovals, which leave the letters their size.
+  const height = Math.min(box.height, unit < 29 ? 41 : unit + 2.5);
   const face = inset(box, -1.25, (box.height - height) / 2);
   return { outline: roundedBox(face, shorter(face) / 2), face, corner: shorter(face) / 2 };
 }

@@ -1,11 +1,12 @@
 import { paintIcon } from './icons';
 import { paintText } from './lettering';
 
-const LETTER_SIZE = 23;
+const LETTER_SIZE = 22;
 const GROUP_SIZE = 19;
 const WORD_SIZE = 14.5;
 const SPACE_SIZE = 13;
-const HINT_SIZE = 9.5;
+const HINT_SIZE = 9;
+const WIDE_HINT_SIZE = 10.5;
 const ICON_SIZE = 23;
 const MARGIN = 4;
 
@@ -17,14 +18,14 @@ const isGroup = (label) => label.length > 2;
 function labelSize(key, label, face) {
   if (key.kind === 'space') return SPACE_SIZE;
   if (key.kind !== 'character') return WORD_SIZE;
-  return Math.min(isGroup(label) ? GROUP_SIZE : LETTER_SIZE, face.height * 0.56, face.width * 0.72);
+  return Math.min(isGroup(label) ? GROUP_SIZE : LETTER_SIZE, face.height * 0.55, face.width * 0.78);
 }
 
 /** A hint sits in the top right corner, or above the label where the shape has no corner to offer. */
 function hintPlace({ face, corner }, label) {
-  const size = Math.min(HINT_SIZE, face.height * 0.27);
+  const size = Math.min(face.width < 56 ? HINT_SIZE : WIDE_HINT_SIZE, Math.max(face.height * 0.235, 8));
   const stacked = corner > 12 && face.width < 56;
-  const y = face.y + size * 0.5 + (stacked || corner <= 12 ? 3.4 : 5);
+  const y = face.y + size * 0.5 + (stacked ? 2.6 : corner <= 12 ? 3.4 : 6);
   if (stacked) return { x: face.x + face.width / 2, y, size, width: face.width * 0.45, stacked };
   const width = isGroup(label) ? face.width * 0.22 : size;
   return { x: face.x + face.width - width / 2 - 2 - corner * (corner > 12 ? 0.42 : 0.16), y, size, width };

@@ -15,11 +15,18 @@ function setParagraph(pen, { builder }, text, { families }, paint) {
   return paragraph;
 }
 
+/** A combining mark needs something to sit on, and the zero-width non-joiner needs a sign. */
+export function visibleForm(text) {
+  if (text === '\u200c') return '⁞';
+  return /^\p{M}/u.test(text) ? `◌${text}` : text;
+}
+
 /** How far an outline reaches beyond letters of that size. */
 const outlineReach = (size) => Math.min(1.6, 0.75 + size * 0.035);
 
 /** Draws text centred on (x, y), shrunk to fit `width`. Draws nothing while its font is loading. */
-export function paintText(pen, { fonts, fontId }, text, { x, y, size, width }, { ink, outline }) {
+export function paintText(pen, { fonts, fontId }, typed, { x, y, size, width }, { ink, outline }) {
+  const text = visibleForm(typed);
   const face = fonts.faceFor(fontId, text);
   if (!face) return;
   const letters = setParagraph(pen, fonts, text, face, { color: ink });
