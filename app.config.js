@@ -7,6 +7,7 @@ module.exports = {
   version,
   platforms: ['android', 'web'],
   userInterfaceStyle: 'automatic',
+  primaryColor: '#e74c3c',
   icon: './assets/icons/icon.png',
   android: {
     package: 'app.coralkeyboard',
@@ -19,4 +20,10 @@ module.exports = {
     },
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icons/favicon.png' },
+  plugins: [
+    './modules/keyboard-host/plugin/withKeyboardHost',
+    './modules/keyboard-host/plugin/withPlainLaunch',
+    // Skia decodes video skins from Android 8 on.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  ],
 };

@@ -2,7 +2,7 @@
 # Installs ktlint and kotlinc from conda-forge into a cache folder, once, and prints that folder.
 set -euo pipefail
 
-packages=(ktlint=1.8.0 kotlin=2.1.21)
+packages=(ktlint=1.8.0 kotlin=2.1.21 openjdk=21)
 prefix="${KOTLIN_TOOLS_DIR:-${XDG_CACHE_HOME:-$HOME/.cache}/coral-keyboard/kotlin-tools}"
 
 if [[ "$(cat "$prefix/.installed" 2>/dev/null)" != "${packages[*]}" ]]; then
