@@ -24,11 +24,7 @@ export async function startPhone(scenario, { database, keyValue }, { app, feedba
     locked: scenario.locked,
     services: await startServices({ premium: scenario.premium, settings: scenario.settings }),
 
-    async wait(ms) {
-      const until = clock.now() + ms;
-      do await promisesSettled();
-      while (clock.stepTowards(until));
-    },
+    wait: (ms) => clock.pass(ms, promisesSettled),
 
     /** Android puts the keyboard away between two apps' fields, and opens it again on the next. */
     focus(field, content = parseMarked(field.text)) {

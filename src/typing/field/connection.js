@@ -53,7 +53,7 @@ export function createConnection({ host, clock, mirror, fieldId, readable, onSyn
   }
 
   const connection = {
-    /** The app ended the composition, although the mirror's composing text may still stand there. */
+    /** The app has ended a composition and shown none since, although its text may still stand there. */
     spanLost: false,
 
     answersReads: () => answers,
@@ -77,14 +77,14 @@ export function createConnection({ host, clock, mirror, fieldId, readable, onSyn
       const [from, to] = [Math.min(start, end), Math.max(start, end)];
       const outcome = reports.match({ start: from, end: to });
       const lostSpan = composingStart < 0 && mirror.composing !== '' && (outcome?.composing ?? true);
-      if (lostSpan) connection.spanLost = true;
+      if (lostSpan || composingStart >= 0) connection.spanLost = lostSpan;
       if (!outcome && (from !== mirror.start || to !== mirror.end)) takeSurprise(from, to);
       else if (answers && (lostSpan || !outcome)) read();
     },
 
     /** The app has restarted the same field, which ends any composition and may have replaced the text. */
     restart(start, end) {
-      connection.spanLost = mirror.composing !== '';
+      connection.spanLost ||= mirror.composing !== '';
       reports.match({});
       takeSurprise(start, end);
     },

@@ -15,6 +15,8 @@ function newPart(text, previous) {
 
 /** One text field. Each method changes the mirror at once and queues edits, which leave together on send(). */
 export function createField({ host, clock, description, traits, readable, onSync }) {
+  // A terminal has no text to mirror and no cursor to report, so every deletion there is a key.
+  const isTerminal = traits.variant === 'terminal';
   const mirror = createMirror();
   mirror.reset(description.selectionStart, description.selectionEnd);
   const connection = createConnection({ host, clock, mirror, fieldId: description.id, readable, onSync });
@@ -35,11 +37,9 @@ export function createField({ host, clock, description, traits, readable, onSync
     } else {
       connection.queue(edit);
     }
-    connection.spanLost = false;
     mirror.splice(composing.length, 0, text);
     mirror.composing = op === 'compose' ? text : '';
-    // A terminal's text is not ours to edit, so every later deletion must be a key.
-    if (traits.variant === 'terminal') mirror.reset();
+    if (isTerminal) mirror.reset();
   }
 
   const field = {
@@ -136,7 +136,7 @@ export function createField({ host, clock, description, traits, readable, onSync
     signal: connection.queue,
     send: connection.send,
     read: connection.read,
-    report: connection.report,
+    report: isTerminal ? () => {} : connection.report,
     restart: connection.restart,
     close: connection.close,
   };
