@@ -1,0 +1,30 @@
+import { Text, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { useStyles } from '../styles';
+
+const WORDS = {
+  photo: { noun: 'photo', icon: 'image-outline', note: 'The middle of the photo fills the keyboard.' },
+  video: { noun: 'video or GIF', icon: 'film-outline', note: 'It plays in a loop, without sound.' },
+};
+
+export function MediaOptions({ type, value, missing, busy, onPick }) {
+  const styles = useStyles();
+  const { noun, icon, note } = WORDS[type];
+  return (
+    <View style={styles.inset}>
+      {missing && (
+        <Text style={styles.warning} role="alert">
+          The {type} is missing, so the skin shows a solid color.
+        </Text>
+      )}
+      <Button
+        variant="secondary"
+        icon={icon}
+        title={`Choose ${value ? 'another' : 'a'} ${noun}`}
+        busy={busy}
+        onPress={onPick}
+      />
+      <Text style={styles.note}>{note} It stays on this device unless you export the skin.</Text>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useConfirm } from '../../contexts/ConfirmContext';
+import { services } from '../../services';
+import { workshop } from '../../services/skins/workshop';
+import { MY_SKINS } from '../GalleryScreen/constants';
+
+const IMPORTED = {
+  saved: (name) => `“${name}” was added to My skins.`,
+  known: (name) => `“${name}” is already in My skins.`,
+  drafted: (name) => `Try “${name}” here. Saving it needs Premium.`,
+};
+
+const currentDraft = () => workshop.draft.getState().draft;
+
+/** What the gallery and the editor both do to skins, with the questions that come first. */
+export function useSkinActions(navigation) {
+  const confirm = useConfirm();
+  const [busy, setBusy] = useState(null);
+
+  function whileBusy(name, task) {
+    setBusy(name);
+    return task().finally(() => setBusy(null));
+  }
+
+  const mayDropDraft = async () =>
+    !currentDraft()?.edited ||
+    confirm({
+      title: 'Discard your unsaved skin?',
+      message: `Your changes to “${currentDraft().skin.name}” will be lost.`,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+
+  const showMySkins = (previewId) => navigation.navigate('Gallery', { shelf: MY_SKINS, previewId });
+
+  async function openEditor(start) {
+    if (!(await mayDropDraft())) return;
+    await start();
+    navigation.navigate('SkinEditor');
+  }
+
+  function edit(skin) {
+    if (currentDraft()?.skin.id === skin.id) return navigation.navigate('SkinEditor');
+    return openEditor(() => workshop.edit(skin));
+  }
+
+  async function importSkin() {
+    // Without Premium an import can only be previewed, and so takes the draft's place.
+    if (!services.premium.store.getState().premium && !(await mayDropDraft())) return;
+    const { skin, outcome } = (await whileBusy('import', workshop.importSkin)) ?? {};
+    if (!outcome) return;
+    if (outcome === 'drafted') navigation.navigate('SkinEditor');
+    else showMySkins(skin.id);
+    services.notices.post(IMPORTED[outcome](skin.name));
+  }
+
+  async function remove({ id, name }) {
+    const agreed = await confirm({
+      title: `Delete “${name}”?`,
+      message: 'This cannot be undone. Export the skin first to keep a copy.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (agreed && (await workshop.remove(id))) showMySkins();
+  }
+
+  return {
+    busy,
+    whileBusy,
+    mayDropDraft,
+    showMySkins,
+    startFrom: (skin) => openEditor(() => workshop.startFrom(skin)),
+    edit,
+    importSkin,
+    exportSkin: (skin) => whileBusy('export', () => workshop.exportSkin(skin)),
+    remove,
+  };
+}
