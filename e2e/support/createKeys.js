@@ -21,13 +21,12 @@ export function createKeys(page, root) {
 
   /** Sends one raw touch event. A `touchEnd` lists the fingers to lift. */
   async function touch(type, touchPoints) {
-    session ??= await page.context().newCDPSession(page);
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    session ??= page.context().newCDPSession(page);
+    await (await session).send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 
   // Both events are sent at once, so that a busy machine cannot stretch a tap into a long press.
   async function tapAt(point) {
-    session ??= await page.context().newCDPSession(page);
     await Promise.all([touch('touchStart', [point]), touch('touchEnd', [])]);
   }
 
@@ -62,6 +61,12 @@ export function createKeys(page, root) {
 
     async tap(...names) {
       for (const name of names) await tapAt(await centreOf(name));
+    },
+
+    /** Two taps with no wait between them, for a double space or caps lock. */
+    async tapTwice(name) {
+      const point = await centreOf(name);
+      await Promise.all([tapAt(point), tapAt(point)]);
     },
 
     async type(text) {

@@ -1,9 +1,9 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { services } from '../services';
 import { STANDARD } from '../skins/catalogue';
-import { SkinCanvas } from '../skins/drawing/SkinCanvas';
 import { KeyboardContext } from './contexts';
 import { PlainKeys } from './keys/PlainKeys';
+import { SkinnedKeys } from './keys/SkinnedKeys';
 import { Surface } from './Surface';
 
 export const SKIN_FAILED = 'This skin couldn’t be drawn, so a plain keyboard stands in for it.';
@@ -12,7 +12,7 @@ export const SKIN_FAILED = 'This skin couldn’t be drawn, so a plain keyboard s
 export function SkinnedKeyboard({ keyboard, skin, ...props }) {
   const standard = (
     <ErrorBoundary fallback={<Surface {...props} skin={STANDARD} Keys={PlainKeys} />}>
-      <Surface {...props} skin={STANDARD} Keys={SkinCanvas} />
+      <Surface {...props} skin={STANDARD} Keys={SkinnedKeys} />
     </ErrorBoundary>
   );
 
@@ -23,7 +23,7 @@ export function SkinnedKeyboard({ keyboard, skin, ...props }) {
         fallback={standard}
         onError={() => services.notices.post(SKIN_FAILED)}
       >
-        <Surface {...props} skin={skin} Keys={SkinCanvas} />
+        <Surface {...props} skin={skin} Keys={SkinnedKeys} />
       </ErrorBoundary>
     </KeyboardContext>
   );
