@@ -14,6 +14,7 @@ const weightOf = (entry, now) =>
 export function createVocabulary({ clock, journal }) {
   const byWord = new Map();
   const forgotten = new Set();
+  let forgottenList = [];
   const watchers = [];
 
   const variants = (word) => byWord.get(fold(word)) ?? [];
@@ -35,9 +36,21 @@ export function createVocabulary({ clock, journal }) {
 
   const remove = (entry) => add({ ...entry, count: -entry.count });
 
+  function suppress(words) {
+    for (const word of words) {
+      forgotten.add(word);
+      variants(word).forEach(remove);
+    }
+    forgottenList = [...forgotten];
+  }
+
   const vocabulary = {
     find,
     isForgotten,
+
+    /** The same array until a word is forgotten or all are cleared. */
+    forgottenWords: () => forgottenList,
+
     weigh: (entry) => weightOf(entry, clock.now()),
 
     /** Every casing and reading of a word. */
@@ -61,8 +74,7 @@ export function createVocabulary({ clock, journal }) {
 
     forget(word) {
       const spellings = new Set([word, ...variants(word).map((entry) => entry.word)]);
-      variants(word).forEach(remove);
-      forgotten.add(fold(word));
+      suppress([fold(word)]);
       journal.forget(fold(word), [...spellings]);
     },
 
@@ -91,16 +103,12 @@ export function createVocabulary({ clock, journal }) {
 
   return {
     vocabulary,
-    restoreForgotten(words) {
-      words.forEach((word) => {
-        forgotten.add(word);
-        variants(word).forEach(remove);
-      });
-    },
+    restoreForgotten: suppress,
     restore: (rows) => rows.filter((row) => !isForgotten(row.word)).forEach(add),
     empty() {
       [...byWord.values()].flat().forEach(remove);
       forgotten.clear();
+      forgottenList = [];
     },
   };
 }

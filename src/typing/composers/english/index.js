@@ -1,11 +1,116 @@
-export function createEnglishComposer({ field }) {
+import { createDictionaryOpener } from '../../suggestions/createDictionaryOpener';
+import { openDecoder } from '../../suggestions/english/decoder';
+import { createPlainComposer } from '../plain';
+import { createEndings } from './createEndings';
+import { createLearner } from './createLearner';
+import { createSuggester } from './createSuggester';
+import { createTrail } from './createTrail';
+import { isWordPart, matchCase, wordAtCursor } from './wordAtCursor';
+
+const connectDictionary = createDictionaryOpener('english', openDecoder);
+
+const CLOSING_PUNCTUATION = /^[.,!?;:)\]}…”]/;
+const NEEDS_SPACE_AFTER = /[.,!?;:)\]}…”]$/;
+
+/** English commits each letter as it is typed, and revisits the word when it ends or a suggestion is picked. */
+export function createEnglishComposer(context) {
+  const { field, policy } = context;
+  const plain = createPlainComposer(context);
+  const dictionary = connectDictionary(context);
+  const vocabulary = context.learnedWords.open('en');
+  const trail = createTrail();
+  const learner = createLearner({
+    vocabulary,
+    policy,
+    spellingOf: (text) => dictionary.get()?.spellingOf(text),
+  });
+  const suggester = createSuggester({ context, dictionary, vocabulary, trail, learner });
+  const endings = createEndings({ field, trail, learner, suggester });
+
+  // The space that a pick added. The next key may absorb it or close it up.
+  let hasPickedSpace = false;
+
+  function endKeystroke() {
+    hasPickedSpace = false;
+    suggester.outdate();
+  }
+
+  function retype({ text, point, replaces }) {
+    plain.type({ text, replaces });
+    if (isWordPart(replaces)) trail.pop();
+    if (isWordPart(text)) trail.push(text, point);
+    endings.retype(text);
+  }
+
+  function type(input) {
+    const { text, point, replaces } = input;
+    if (replaces) {
+      retype(input);
+    } else if (isWordPart(text)) {
+      endings.continueWith(text);
+      const opensQuote = "'’".includes(text) && !wordAtCursor(field).typed;
+      if (!opensQuote) trail.push(text, point);
+    } else if (!hasPickedSpace || !field.before.endsWith(' ')) {
+      endings.endWith(text);
+    } else if (CLOSING_PUNCTUATION.test(text)) {
+      field.replace({ before: 1, text, otherwise: text });
+    } else if (text !== ' ') {
+      field.commit(text);
+    }
+    endKeystroke();
+  }
+
+  function pick(suggestion) {
+    // The selection goes first, and what is left around the cursor is not the word being replaced.
+    const word = wordAtCursor(field.selected ? { before: '', after: '', known: true } : field);
+    if (field.selected) field.commit('');
+    const text = matchCase(suggestion, word.text, context.shift());
+    const following = field.after.slice(word.rest.length);
+    const lead = NEEDS_SPACE_AFTER.test(field.before) ? ' ' : '';
+    const space = CLOSING_PUNCTUATION.test(following) ? '' : ' ';
+    const isKeptAsTyped = text === word.typed && suggester.correctionFor(word);
+
+    field.replace({
+      before: word.typed.length,
+      after: word.rest.length + (following.startsWith(' ') ? 1 : 0),
+      text: lead + text + space,
+    });
+    if (isKeptAsTyped) learner.insist(text, word);
+    else learner.learn(text, word);
+    settle();
+    hasPickedSpace = space !== '';
+  }
+
+  function settle() {
+    endKeystroke();
+    trail.clear();
+    endings.clear();
+  }
+
   return {
-    type({ text, replaces }) {
-      if (replaces) field.replace({ before: replaces.length, text, otherwise: text });
-      else field.commit(text);
+    type,
+    pick,
+    settle,
+    prepare: dictionary.prepare,
+
+    backspace() {
+      endKeystroke();
+      if (endings.undo()) return true;
+      if (field.selected) trail.clear();
+      else trail.pop();
+      return false;
     },
-    backspace: () => false,
-    enter: () => false,
-    settle() {},
+
+    enter() {
+      endings.learnWordInHand();
+      return false;
+    },
+
+    suggest: () => (policy().suggest && !field.selected ? suggester.stripFor(wordAtCursor(field)) : []),
+
+    forget(text) {
+      vocabulary.forget(text.replace(/’/g, "'"));
+      suggester.outdate();
+    },
   };
 }

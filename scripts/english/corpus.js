@@ -1,0 +1,54 @@
+import { join } from 'node:path';
+import { Marker } from '../../src/typing/suggestions/english/format';
+import { fold, markerOf, tokenize } from '../../src/typing/suggestions/english/text';
+import { readLines } from './readLines';
+
+/** How much a sentence of each source counts. Self-dialogue leans to films and sport, and CaSiNo to camping. */
+export const SOURCE_WEIGHTS = {
+  tatoeba: 1,
+  'common-voice': 0.7,
+  'persona-chat': 0.7,
+  'self-dialogue': 0.4,
+  casino: 0.4,
+  messages: 6,
+};
+
+// Tatoeba's stock names stand for any name.
+const STOCK_NAMES = /\b(Tom|Mary|Boston)\b/g;
+const USUALLY_CONTRACTIONS = ['cant', 'wont'];
+
+function readSource(folder, source) {
+  if (source === 'messages') return readLines(join(__dirname, 'data/messages.txt'));
+  const lines = readLines(join(folder, 'corpus', `${source}.txt.xz`));
+  return source === 'tatoeba' ? lines.map((line) => line.replace(STOCK_NAMES, 'Xxxx')) : lines;
+}
+
+/** Returns `split(line)`, which gives each sentence of a line as word and marker ids. */
+export function createSentenceSplitter(words) {
+  const ids = new Map(words.map((word, id) => [fold(word.text), id]));
+  words.forEach(({ text, keys }, id) => {
+    const isMissing = !ids.has(keys) || USUALLY_CONTRACTIONS.includes(keys);
+    if (text.includes("'") && isMissing) ids.set(keys, id);
+  });
+
+  return function split(line) {
+    const sentences = [[]];
+    for (const token of tokenize(line)) {
+      const marker = markerOf(token);
+      const id = marker === undefined ? ids.get(fold(token)) : undefined;
+      if (marker === Marker.START) sentences.push([]);
+      else sentences.at(-1).push(id ?? words.length + (marker ?? Marker.UNKNOWN));
+    }
+    return sentences.filter((tokens) => tokens.length > 0);
+  };
+}
+
+/** Every sentence as { source, tokens, weight }. */
+export function readCorpus(folder, words) {
+  const split = createSentenceSplitter(words);
+  return Object.entries(SOURCE_WEIGHTS).flatMap(([source, weight]) =>
+    readSource(folder, source)
+      .flatMap(split)
+      .map((tokens) => ({ source, tokens, weight })),
+  );
+}

@@ -1,0 +1,73 @@
+// The decoder's tuned figures. All but the spreads of touches and the sizes are costs in nats: each one makes
+// something e times less likely. scripts/english/measure.js shows what a change does.
+
+export const TOUCH = {
+  spreadX: 0.34,
+  spreadY: 0.24,
+  // A finger sometimes misses by far more than its usual spread.
+  wildMiss: 5.2,
+  wildMissPerKey: 1.2,
+  // One tap too few or too many on a key of several letters.
+  sameKey: 3.5,
+};
+
+export const SLIP = {
+  wrongLetter: 10.5,
+  wrongVowel: 5.5,
+  alikeSound: 6,
+  missingLetter: 6.5,
+  missingVowel: 5.2,
+  missingSilent: 5.2,
+  missingDouble: 3.8,
+  extraLetter: 8.5,
+  extraVowel: 6.8,
+  extraNeighbour: 7.5,
+  extraDouble: 4.8,
+  swap: 5.5,
+  distantSwap: 8.5,
+  respelling: 6,
+  atFirstLetter: 2,
+  missingSpace: 6.5,
+  letterForSpace: 7,
+};
+
+export const FORM = {
+  missingApostrophe: 0.7,
+  missingPossessive: 2,
+  strayApostrophe: 8,
+  movedApostrophe: 4,
+  missingCapital: 1,
+  missingCapitals: 2,
+  strayCapital: 3.5,
+};
+
+export const SEARCH = {
+  width: 40,
+  spread: 12,
+  personalWidth: 8,
+  personalSpread: 7,
+  // How much the likeliest word below a node counts, before the word itself is known.
+  lookahead: 0.7,
+  completedStates: 8,
+  leastMissing: 3.8,
+};
+
+export const STRIP = {
+  typedPast: 4,
+  alreadyTyped: 1,
+  repairedCompletion: 1,
+  leastLikely: 12,
+};
+
+export const CORRECTION = {
+  unknownWord: 5,
+  unknownLetters: 1,
+  unknownName: 2,
+  unfinishedWord: 4,
+  margin: 0.3,
+  realWordMargin: 1,
+  nearMiss: 3.8,
+  unprovenWord: 3,
+  mostSlips: 8,
+  mostSlipsPerLetter: 1.2,
+};
