@@ -118,7 +118,9 @@ export function schemeFor(skin) {
   const solid = skin.keyStyle === 'solid' || skin.keyStyle === 'rgb';
   const base = solid ? skin.keyColor : blend(glass.veil, skin.keyColor, 0.35);
   const raised = isLight(base) ? blend(base, WHITE, 0.6) : lighter(base, 0.11);
-  const held = isLight(base) ? darker(blend(base, ground.color, 0.3), 0.15) : lighter(base, 0.18);
+  const held = isLight(base)
+    ? darker(blend(base, ground.color, isLight(ground.color) ? 0.7 : 0.1), 0.13)
+    : lighter(base, 0.18);
   const action = opaqueFace(skin.accentColor);
   return {
     ground,
@@ -127,7 +129,7 @@ export function schemeFor(skin) {
     faces: {
       ...resting,
       action,
-      pressed: opaqueFace(held),
+      pressed: skin.keyStyle === 'rgb' ? action : opaqueFace(held),
       pressedAction: opaqueFace(blend(skin.accentColor, isLight(action.ink) ? BLACK : WHITE, 0.24)),
       raised: opaqueFace(raised, ground.color),
     },

@@ -29,6 +29,9 @@ export const SkinCanvas = memo(function SkinCanvas({
 
   return (
     <View style={[styles.stack, size]}>
+      <View
+        style={[styles.ground, { top: geometry.headroom, backgroundColor: outfit.scheme.ground.color }]}
+      />
       {outfit.keyStyle === 'rgb' && <RainbowLayer geometry={geometry} playing={playing && showKeys} />}
       {moving && <MovieLayer outfit={outfit} geometry={geometry} showKeys={showKeys} playing={playing} />}
       <KeysLayer outfit={outfit} moving={moving} geometry={geometry} shift={shift} showKeys={showKeys} />
@@ -42,4 +45,6 @@ export const SkinCanvas = memo(function SkinCanvas({
 
 const styles = StyleSheet.create({
   stack: { position: 'absolute', left: 0, top: 0, pointerEvents: 'box-none' },
+  // Shows until Android has given the canvases their surfaces.
+  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

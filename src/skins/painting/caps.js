@@ -76,8 +76,7 @@ export const CAP_PAINTERS = {
 export function cutGlow(pen, { outline }) {
   const cut = (style) => pen.draw(outline, { ...style, blend: BlendMode.DstOut });
   cut({ blur: 3.2, blurStyle: BlurStyle.Outer, alpha: 0.8 });
-  cut({ stroke: 4.6, alpha: 0.1 });
-  cut({ stroke: 2.8, alpha: 0.2 });
+  cut({ stroke: 2.6, alpha: 0.28 });
   cut({ stroke: 1.3 });
 }
 

@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 
-import { lighter, withAlpha } from '../contrast';
+import { isLight, lighter, withAlpha } from '../contrast';
 import { HEART, PETAL, SPARKLE, circle } from './outlines';
 import { createKit } from './pen';
 import { scatter } from './scatter';
@@ -50,8 +50,8 @@ const EFFECTS = {
   },
 };
 
-function colorsOf({ festive }, accent) {
-  if (!festive) return [accent, lighter(accent, 0.16)];
+function colorsOf({ festive }, accent, ground) {
+  if (!festive) return [accent, lighter(accent, isLight(ground) ? 0.14 : 0.3)];
   const { h } = colord(accent).toHsl();
   return [0, 70, 150, 220].map((turn) => colord({ h: h + turn, s: 90, l: 60 }).toHex());
 }
@@ -69,7 +69,9 @@ export function prepareEffect(Skia, { tapEffect, scheme }) {
   const accent = scheme.faces.action.fill;
   const paints = design.halo
     ? [kit.paint({ shader: haloOf(kit, accent) })]
-    : colorsOf(design, accent).map((color) => kit.paint({ color, stroke: design.stroke }));
+    : colorsOf(design, accent, scheme.ground.color).map((color) =>
+        kit.paint({ color, stroke: design.stroke }),
+      );
   return { fall: 0, spin: 0, ...design, path: kit.path(design.sprite), paints, owned: kit.owned };
 }
 

@@ -1,4 +1,5 @@
-// `scale` evens out the faces' apparent sizes. Roboto comes first and stands in for letters that the others lack.
+// `scale` evens out the faces' apparent sizes. In ems, `lift` raises the baseline and `lean` is how far a slanted
+// letter hangs over its right side. Roboto stands in for letters that the others lack.
 export const FONT_FILES = {
   modern: { scale: 1, source: () => require('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf') },
   soft: {
@@ -11,9 +12,14 @@ export const FONT_FILES = {
     source: () => require('@expo-google-fonts/jetbrains-mono/600SemiBold/JetBrainsMono_600SemiBold.ttf'),
   },
   narrow: { scale: 0.96, source: () => require('@expo-google-fonts/oswald/500Medium/Oswald_500Medium.ttf') },
-  hand: { scale: 1.28, source: () => require('@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf') },
+  hand: {
+    scale: 1.26,
+    lean: 0.2,
+    source: () => require('@expo-google-fonts/caveat/700Bold/Caveat_700Bold.ttf'),
+  },
   script: {
-    scale: 0.9,
+    scale: 0.88,
+    lift: 0.08,
     source: () => require('@expo-google-fonts/pacifico/400Regular/Pacifico_400Regular.ttf'),
   },
   pixel: {

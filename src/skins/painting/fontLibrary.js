@@ -4,6 +4,7 @@ import { FONT_FILES, PLAIN_FONT } from './fontFiles';
 
 // On Android this is the system's own face, with its fallback for every script behind it.
 const SYSTEM_FAMILY = 'sans-serif';
+const UPRIGHT = { scale: 1, lift: 0, lean: 0 };
 const GREEK = /[\u0370-\u03ff]/;
 
 /**
@@ -45,20 +46,16 @@ export function createFontLibrary({ Skia, loadData, scriptFontsFor }) {
   const sampleOf = (text) => (GREEK.test(text) ? `${text}λ` : text);
   const covers = (typeface, text) => Boolean(typeface) && !typeface.getGlyphIDs(sampleOf(text)).includes(0);
 
-  /** The families that set the text, or null until they have loaded. A label never mixes in a display face. */
+  /** How to set the text: wholly in the skin's font, or else in the plain one. Null while its script's font loads. */
   function faceFor(fontId, text) {
     const typeface = requestFont(fontId);
-    if (typeface === undefined) return null;
-    if (covers(typeface, text)) return { lift: 0, ...FONT_FILES[fontId], families: [fontId] };
+    if (covers(typeface, text)) return { ...UPRIGHT, ...FONT_FILES[fontId], families: [fontId] };
 
     const scripts = scriptFontsFor(text);
-    const loaded = [requestFont(PLAIN_FONT), ...scripts.map(({ family, source }) => request(family, source))];
-    if (loaded.includes(undefined)) return null;
-    return {
-      lift: 0,
-      scale: 1,
-      families: [PLAIN_FONT, ...scripts.map(({ family }) => family), SYSTEM_FAMILY],
-    };
+    if (scripts.map(({ family, source }) => request(family, source)).includes(undefined)) return null;
+    // Android letters the keys in its own font until ours has loaded, and for good if it never does.
+    const plain = typeface !== undefined && requestFont(PLAIN_FONT) ? [PLAIN_FONT] : [];
+    return { ...UPRIGHT, families: [...plain, ...scripts.map(({ family }) => family), SYSTEM_FAMILY] };
   }
 
   return {

@@ -24,7 +24,7 @@ function labelSize(key, label, face) {
 /** A hint sits in the top right corner, or above the label where the shape has no corner to offer. */
 function hintPlace({ face, corner }, label) {
   const size = Math.min(face.width < 56 ? HINT_SIZE : WIDE_HINT_SIZE, Math.max(face.height * 0.235, 8));
-  const stacked = corner > 12 && face.width < 56;
+  const stacked = corner > 12 && face.width < (isGroup(label) ? 100 : 56);
   const y = face.y + size * 0.5 + (stacked ? 2.6 : corner <= 12 ? 3.4 : 6);
   if (stacked) return { x: face.x + face.width / 2, y, size, width: face.width * 0.45, stacked };
   const width = isGroup(label) ? face.width * 0.22 : size;
@@ -45,7 +45,7 @@ export function legendPlaces(key, cap, shift) {
   if (!hint) return { label: { ...centre, size, width } };
   // The label gives way just enough for a capital to clear a hint that is over it.
   const overhead = hint.stacked || face.width < 44;
-  const clear = hint.y + hint.size * 0.4 + size * 0.42 + (hint.stacked ? 1.6 : -1);
+  const clear = hint.y + hint.size * 0.4 + size * 0.42 + (hint.stacked ? (face.height < 40 ? 1.6 : 3) : -1);
   return { hint, label: { x: centre.x, y: overhead ? Math.max(centre.y, clear) : centre.y, size, width } };
 }
 

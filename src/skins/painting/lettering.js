@@ -24,7 +24,7 @@ export function visibleForm(text) {
 /** How far an outline reaches beyond letters of that size. */
 const outlineReach = (size) => Math.min(1.6, 0.75 + size * 0.035);
 
-/** Draws text centred on (x, y), shrunk to fit `width`. Draws nothing while its font is loading. */
+/** Draws text centred on (x, y), shrunk to fit `width`. Draws nothing until there is a font for its script. */
 export function paintText(pen, { fonts, fontId }, typed, { x, y, size, width }, { ink, outline }) {
   const text = visibleForm(typed);
   const face = fonts.faceFor(fontId, text);
@@ -33,10 +33,11 @@ export function paintText(pen, { fonts, fontId }, typed, { x, y, size, width }, 
   const [line] = letters.getLineMetrics();
   if (!line) return;
 
-  const scale = Math.min((size * face.scale) / SET_SIZE, width / line.width);
+  const inkWidth = line.width + face.lean * SET_SIZE;
+  const scale = Math.min((size * face.scale) / SET_SIZE, width / inkWidth);
   const fitted = (scale * SET_SIZE) / face.scale;
   const baseline = y + fitted * BASELINE - scale * SET_SIZE * face.lift;
-  pen.at({ x: x - (line.width * scale) / 2, y: baseline - line.baseline * scale, scale }, () => {
+  pen.at({ x: x - (inkWidth * scale) / 2, y: baseline - line.baseline * scale, scale }, () => {
     if (outline) {
       const stroke = (2 * outlineReach(fitted)) / scale;
       setParagraph(pen, fonts, text, face, { color: outline, stroke }).paint(pen.canvas, 0, 0);
