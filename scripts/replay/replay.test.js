@@ -3,10 +3,14 @@ import { replay } from './replay';
 
 test('the command answers every line, with an error for each that cannot run', () => {
   const lines = ['\ufeff{"steps":[{"type":"Hi, 5"}]}', '', '{not json', '{"field":{"text":"a«b»"}}'];
-  const { stdout, status } = spawnSync(process.execPath, ['-r', 'esbuild-register', `${__dirname}/cli.js`], {
-    input: lines.join('\r\n'),
-    encoding: 'utf8',
-  });
+  const { stdout, status } = spawnSync(
+    process.execPath,
+    [`${__dirname}/../run-bundled.js`, `${__dirname}/cli.js`],
+    {
+      input: lines.join('\r\n'),
+      encoding: 'utf8',
+    },
+  );
   expect(status).toBe(0);
   expect(stdout.trimEnd().split('\n').map(JSON.parse)).toMatchObject([
     { text: 'Hi, 5‸', shift: 'off', language: 'en', actions: [], clips: [] },
