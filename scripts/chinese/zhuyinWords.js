@@ -2,7 +2,7 @@ import { Converter } from 'opencc-js';
 import { pinyin, polyphonic } from 'pinyin-pro';
 import { pinyinToZhuyin } from 'pinyin-zhuyin';
 import { FIRST_TONE } from '../../src/typing/composers/chinese/zhuyin';
-import { TAIWAN_READINGS } from './taiwanReadings';
+import { OTHER_FORMS, TAIWAN_READINGS } from './taiwan';
 
 const NUMBERED = { toneType: 'num', type: 'array', toneSandhi: false };
 const OTHER_READING_SHARE = 0.05;
@@ -46,6 +46,7 @@ function* wordsFor(row) {
 
   const characters = [...text];
   if (characters.length === 1) {
+    if (OTHER_FORMS[text]) yield { text: OTHER_FORMS[text], readings, weight: weight * OTHER_READING_SHARE };
     for (const other of tones[0].slice(1))
       yield { text, readings: [other], weight: weight * OTHER_READING_SHARE };
     return;

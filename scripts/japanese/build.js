@@ -7,6 +7,7 @@ import {
   LEANS_BACK,
   LEANS_FORWARD,
   PLAIN_CLASSES,
+  SENTENCE_EDGE,
 } from '../../src/typing/composers/japanese/dictionary';
 import { toKatakana } from '../../src/typing/composers/japanese/kana';
 import { packLexicon } from '../dictionaries/packLexicon';
@@ -16,6 +17,8 @@ import { packConnections } from './packConnections';
 import { readMozc } from './readMozc';
 
 const OUTPUT = join(__dirname, '../../assets/dictionaries/japanese.bin');
+const EDGE_PENALTY = 30;
+const UNFINISHED = /^接頭詞|,(未然|連用タ接続|連用テ接続|仮定形|体言接続特殊|ガル接続)/;
 const CLASS_NAMES = {
   noun: '名詞,一般,*,*,*,*,*',
   number: '名詞,数,アラビア数字,*,*,*,*',
@@ -27,6 +30,15 @@ function leaningOf(className) {
   if (/^(助詞|助動詞|記号,(句点|読点))|^[^,]+,(接尾|非自立)/.test(className)) return LEANS_BACK;
   return className.startsWith('接頭詞') ? LEANS_FORWARD : 0;
 }
+
+/** The costs come from running text, but what is typed at one go seldom begins on a particle or ends mid-verb. */
+const withPhraseEdges =
+  ({ classNames, connect }) =>
+  (right, left) => {
+    const beginsBound = right === SENTENCE_EDGE && leaningOf(classNames[left]) === LEANS_BACK;
+    const endsOpen = left === SENTENCE_EDGE && UNFINISHED.test(classNames[right]);
+    return connect(right, left) + (beginsBound || endsOpen ? EDGE_PENALTY : 0);
+  };
 
 function storedText({ reading, text }) {
   if (text === reading) return '';
@@ -57,7 +69,7 @@ function build(folder) {
   const bytes = writeContainer(JAPANESE_FORMAT, {
     ...sections,
     ...packKinds(entries),
-    ...packConnections(mozc.classNames.length, mozc.connect),
+    ...packConnections(mozc.classNames.length, withPhraseEdges(mozc)),
     leanings: Uint8Array.from(mozc.classNames, leaningOf),
     plainClasses: Uint16Array.from(PLAIN_CLASSES, classOf),
   });

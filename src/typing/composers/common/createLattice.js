@@ -24,7 +24,7 @@ export function wordsOf(path) {
  *   spans(input, end) -> [{ start, low, high, penalty, inWordOnly? }]   the labels that input[start, end) may mean
  *   leftOf(entry), rightOf(entry), connect(right, left)                 word classes, and the cost of joining two
  *   textOf(entry, match), unknown(character) -> { kind, cost }          an unknown character stands for itself
- *   bonuses?(match) -> Map of text to saving, or null;  allows?(text)
+ *   bonuses?(match) -> Map of text to saving, or null;  allows?(path)
  * }
  */
 export function createLattice(grammar, rightBefore = 0) {
@@ -98,7 +98,7 @@ export function createLattice(grammar, rightBefore = 0) {
       const key = path.right * 2 + (path.start === 0 ? 1 : 0);
       if (kept.has(key)) continue;
       path.text = path.entry === UNKNOWN ? character : grammar.textOf(path.entry, path.match);
-      if (path.entry === UNKNOWN || (grammar.allows?.(path.text) ?? true)) kept.set(key, path);
+      if (path.entry === UNKNOWN || (grammar.allows?.(path) ?? true)) kept.set(key, path);
       if (kept.size === PATH_BEAM) break;
     }
     return [...kept.values()];

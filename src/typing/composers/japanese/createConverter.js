@@ -34,7 +34,9 @@ export function createConverter(dictionary, learned, rightBefore) {
     {
       ...dictionary,
       bonuses: (match) => learnedBonuses(learned, dictionary.readingOf(match)),
-      allows: (text) => !learned.isForgotten(text),
+      // A forgotten compound must not come back as its two halves.
+      allows: ({ text, previous }) =>
+        !learned.isForgotten(text) && !learned.isForgotten((previous.text ?? '') + text),
     },
     rightBefore,
   );

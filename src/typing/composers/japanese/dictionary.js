@@ -17,7 +17,9 @@ export const LEANS_FORWARD = 2;
 /** The order of the `plainClasses` section. */
 export const PLAIN_CLASSES = ['noun', 'number', 'comma', 'stop'];
 
-const SENTENCE_EDGE = 0;
+/** The class before and after a phrase. */
+export const SENTENCE_EDGE = 0;
+
 const ENTRIES_PER_READING = 48;
 const SINGLE_N_PENALTY = 40;
 // "minna" spells みんあ, but those who are used to Hepburn mean みんな.

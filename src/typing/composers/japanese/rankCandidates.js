@@ -3,6 +3,7 @@ import { toKatakana } from './kana';
 
 const LEADING_SEGMENTS = 4;
 const LEADING_PREDICTIONS = 3;
+const PARTICLES = /[がでとにのはへもを]+$/;
 const NO_CONVERSION = { phrases: [], firstSegments: [], otherCuts: [], predictions: () => [] };
 
 /**
@@ -13,6 +14,8 @@ export function rankCandidates(reading, conversion, learned, predicts) {
   const { phrases, firstSegments, otherCuts, predictions } = conversion ?? NO_CONVERSION;
   const { length } = reading;
   const firstCut = firstSegments[0]?.length ?? length;
+
+  const wholeWords = otherCuts.find(([first]) => first?.length === length) ?? [];
 
   const learnedAs = (part) => learned.withReading(part).filter((entry) => entry.reading === part);
   const used = (part) => learnedAs(part).map(({ word }) => ({ text: word, length: part.length }));
@@ -29,6 +32,7 @@ export function rankCandidates(reading, conversion, learned, predicts) {
     used(reading),
     phrases.length > 0 ? phrases.slice(0, 1) : kana(length),
     completions.slice(0, longer.length),
+    wholeWords.slice(0, LEADING_SEGMENTS),
     used(reading.slice(0, firstCut)),
     firstSegments.slice(0, LEADING_SEGMENTS),
     phrases,
@@ -40,5 +44,6 @@ export function rankCandidates(reading, conversion, learned, predicts) {
     completions,
     otherCuts.flat(),
   ].flat();
-  return distinctCandidates(ranked.filter(({ text }) => text === reading || !learned.isForgotten(text)));
+  const isForgotten = (text) => learned.isForgotten(text) || learned.isForgotten(text.replace(PARTICLES, ''));
+  return distinctCandidates(ranked.filter(({ text }) => text === reading || !isForgotten(text)));
 }

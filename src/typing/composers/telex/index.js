@@ -20,11 +20,7 @@ const NO_WORD = wordFrom('');
 function withKey(word, key) {
   const before = word.syllable.letters;
   const syllable = applyKey(word.syllable, key.toLowerCase());
-  const capitals = [
-    ...word.capitals.slice(0, syllable.undone && word.syllable.loneW ? -1 : undefined),
-    isCapital(key),
-  ];
-  capitals.length = syllable.letters.length;
+  const capitals = [...word.capitals, isCapital(key)].slice(0, syllable.letters.length);
   const written = write(syllable, capitals);
   const typed = syllable.undone ? written : word.typed + key;
 

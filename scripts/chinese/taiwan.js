@@ -11,3 +11,10 @@ export const TAIWAN_READINGS = Object.fromEntries(
     return [character + mainland, taiwan];
   }),
 );
+
+/** Surnames and variants that OpenCC never gives, by the character that it gives for them. */
+export const OTHER_FORMS = Object.fromEntries(
+  '餘余 於于 範范 鬱郁 塗涂 樸朴 遊游 雲云 佔占 誇夸 曬晒 汙污 痴癡 秘祕 缽鉢 彝彞'
+    .split(' ')
+    .map((pair) => [...pair]),
+);
