@@ -84,3 +84,15 @@ test.describe('when Skia does not load', () => {
     await expect(app.testField).toHaveValue('Still here');
   });
 });
+
+test('lifting the finger that held a suggestion does not answer the question', async ({ app, keys }) => {
+  await app.open({ path: 'settings' });
+  await app.focus();
+  await keys.type('Good mor');
+  await expect(keys.suggestions).toHaveCount(3);
+  const before = await keys.suggestions.allTextContents();
+  await keys.holdUntil(keys.suggestions.last(), keys.button('Forget'));
+  await keys.button('Keep').tap();
+  await expect(keys.suggestions).toHaveText(before);
+  await expect(app.testField).toHaveValue('Good mor');
+});

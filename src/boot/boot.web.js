@@ -8,12 +8,22 @@ function keepFocusInField(event) {
   if (event.target.closest(KEEPS_FOCUS)) event.preventDefault();
 }
 
+// A browser clicks whatever has replaced a held button by the time the finger lifts. A phone does not.
+function dropStrayClick({ target }) {
+  target.addEventListener(
+    'touchend',
+    (lift) => !target.isConnected && lift.cancelable && lift.preventDefault(),
+    { once: true },
+  );
+}
+
 /** Does what Android does for the two roots. Skia must load before any module that imports it. */
 export async function boot(registerRoots) {
   // Without Skia the keyboard falls back to plain keys, and says so.
   await Promise.allSettled([LoadSkiaWeb({ locateFile: (file) => `/${file}` })]);
   registerRoots();
   document.addEventListener('mousedown', keepFocusInField, true);
+  document.addEventListener('touchstart', dropStrayClick, true);
   AppRegistry.registerComponent('Dock', () => require('./BrowserDock').BrowserDock);
   AppRegistry.runApplication('Dock', { rootTag: document.getElementById('keyboard') });
   AppRegistry.runApplication('main', { rootTag: document.getElementById('root') });

@@ -45,7 +45,8 @@ function Notice({ text, night }) {
  */
 export function NoticeToasts({ night, bottom }) {
   useEffect(() => {
-    const unsubscribe = services.notices.subscribe(announce);
+    // A listener of its own, so that one root's leaving does not unsubscribe the other.
+    const unsubscribe = services.notices.subscribe((message) => announce(message));
     return () => {
       unsubscribe();
       if (Date.now() - latest.at < UNREAD_MS) showLatest();

@@ -29,6 +29,7 @@ function Cap({ box, text, marked, pressed }) {
   const ground = marked ? palette.accent : pressed ? palette.pressed : palette.key;
   return (
     <View
+      testID="plain-key"
       style={[
         styles.cap,
         { left: box.x, top: box.y, width: box.width, height: box.height, backgroundColor: ground },
