@@ -20,7 +20,7 @@ export function createConnection({ host, clock, mirror, fieldId, readable, onSyn
   let answers = readable;
 
   function takeAnswer(answer, reach) {
-    const changed = answer ? !mirror.agreesWith(answer, reach) : surprised;
+    const changed = answer ? !mirror.agreesWith(answer) : surprised;
     if (answer) mirror.adopt(answer, reach);
     else if (changed) mirror.reset(mirror.start, mirror.end);
     answers = Boolean(answer);

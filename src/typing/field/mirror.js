@@ -47,13 +47,12 @@ export function createMirror() {
       }
     },
 
-    /** Whether the field's answer leaves everything that the mirror held before the cursor true. */
-    agreesWith({ before, selected }, reach) {
+    /** Whether the field's answer leaves true what the mirror held near the cursor. */
+    agreesWith({ before, selected }) {
       if (selected !== mirror.selected) return false;
-      if (before.length >= mirror.before.length) {
-        return mirror.reachesStart ? before === mirror.before : before.endsWith(mirror.before);
-      }
-      return before.length >= reach && mirror.before.endsWith(before);
+      // The far edge is left out, since a read may cut an emoji there.
+      const near = mirror.before.slice(-REACH / 2);
+      return mirror.reachesStart && near === mirror.before ? before === near : before.endsWith(near);
     },
 
     adopt({ before, selected, after }, reach) {
