@@ -20,7 +20,8 @@ function showLatest() {
 function announce(message) {
   const earlier = Date.now() - latest.at < TOGETHER_MS ? latest.lines : [];
   latest = { lines: [...new Set([...earlier, message])], at: Date.now() };
-  showLatest();
+  // An error boundary posts in mid-commit, when the toast library has let go of its host.
+  queueMicrotask(showLatest);
 }
 
 function Notice({ text, night }) {

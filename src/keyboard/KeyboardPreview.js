@@ -54,6 +54,7 @@ export function KeyboardPreview({ skin, active = true, maxHeight }) {
 
   useEffect(() => {
     const created = createPreviewKeyboard({ services, feedback: () => feedback() });
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- An engine subscribes to stores, so no render may make one.
     setPreview(created);
     return created.dispose;
   }, []);

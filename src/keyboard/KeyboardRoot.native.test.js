@@ -49,6 +49,8 @@ beforeEach(() => {
   skins.store.setState({ active: STANDARD });
 });
 
+afterEach(() => act(async () => phone.setEnvironment({ shown: false })));
+
 test('key presses render neither the canvas nor any labelled key again', async () => {
   await open(LOWER_CASE, { touchExploration: true });
   mockCanvas.renders = 0;
@@ -144,19 +146,19 @@ describe('when drawing fails', () => {
     mockCanvas.failsFor = (skin) => skin.id === 'broken';
     await open();
     await act(async () => skins.store.setState({ active: { ...STANDARD, id: 'broken' } }));
+    expect(screen.getByText(/couldn’t be drawn/)).toBeOnTheScreen();
     await type('ok');
     expect(phone.text()).toBe('ok');
-    expect(screen.getByText(/couldn’t be drawn/)).toBeOnTheScreen();
     expect(screen.queryAllByTestId('plain-key', { includeHiddenElements: true })).toEqual([]);
   });
 
   test('plain keys stand in for Skia, and a press renders that key alone', async () => {
     mockCanvas.failsFor = () => true;
     await open();
+    expect(screen.getByText(/couldn’t be drawn/)).toBeOnTheScreen();
     await layOut();
     expect(await rendersOf('plain-key', () => touch('touchStart', finger(0, 'g')))).toBe(1);
     await touch('touchEnd', finger(0, 'g'));
     expect(phone.text()).toBe('g');
-    expect(screen.getByText(/couldn’t be drawn/)).toBeOnTheScreen();
   });
 });

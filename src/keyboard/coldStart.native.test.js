@@ -17,6 +17,7 @@ test('a cold start evaluates no screen, pad, other language or inactive skin', a
   await mount('Keyboard');
   await act(async () => phone.focus());
   await touchesOn(require('./liveKeyboard').keyboard).type('hi ');
+  await act(async () => phone.setEnvironment({ shown: false }));
   expect(phone.text()).toBe('Hi ');
 
   expect(evaluated(/^App\.js|^src\/(screens|navigation)\/|@react-navigation|@gorhom/)).toEqual([]);
@@ -25,7 +26,7 @@ test('a cold start evaluates no screen, pad, other language or inactive skin', a
   expect(evaluated(/composers\/(hangul|telex|japanese|chinese)|wanakana|es-hangul/)).toEqual([]);
   expect(
     evaluated(
-      /^assets\/(skins|thumbnails)\/|catalogue\/(pictures\.[a-z-]+|plainDesigns)\.js|^src\/skins\/files\//,
+      /^assets\/(skins|thumbnails)\/|catalogue\/(pictures\.[a-z-]+|plainDesigns)\.js|fflate|image-meta/,
     ),
   ).toEqual([]);
 });

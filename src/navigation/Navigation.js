@@ -75,7 +75,11 @@ export function Navigation() {
         </Tabs.Navigator>
       </Covered>
       {menuOpen && (
-        <DrawerMenu current={current} onPick={navigation.navigate} onClosed={() => setMenuOpen(false)} />
+        <DrawerMenu
+          current={current}
+          onPick={(name) => navigation.navigate(name)}
+          onClosed={() => setMenuOpen(false)}
+        />
       )}
     </NavigationContainer>
   );
