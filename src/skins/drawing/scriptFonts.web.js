@@ -3,7 +3,8 @@ const FONTS = [
   {
     family: 'Noto Sans Arabic',
     needed: /[\u0600-\u06ff]/,
-    source: require('@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabic-400-normal.woff2'),
+    // The whole font, because a vowel mark and the dotted circle under it must come from one file.
+    source: require('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
   },
   {
     family: 'Noto Sans Hebrew',
@@ -39,11 +40,6 @@ const FONTS = [
     family: 'Noto Sans Extended',
     needed: /[ˊˋ₴₸]/,
     source: require('@fontsource/noto-sans/files/noto-sans-latin-ext-400-normal.woff2'),
-  },
-  {
-    family: 'Noto Sans Symbols',
-    needed: /[◌\u064b-\u0670]/,
-    source: require('@fontsource/noto-sans-arabic/files/noto-sans-arabic-symbols-400-normal.woff2'),
   },
 ];
 

@@ -42,6 +42,10 @@ describe.each(ALL_LAYOUTS)('%s on %s', (code, layout) => {
     expect(shape(definition.shifted ?? definition.rows)).toEqual(shape(definition.rows));
   });
 
+  test('has room for ten digits on a top row', () => {
+    expect((definition.rows?.[0].split(' ') ?? definition.grid.flat()).length).toBeGreaterThanOrEqual(10);
+  });
+
   test('keeps its keys wide enough on a small phone', () => {
     expect(Math.min(...characters.map((key) => key.cell.width))).toBeGreaterThanOrEqual(28);
   });

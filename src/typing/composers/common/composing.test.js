@@ -1,5 +1,5 @@
 // What every composer that holds text in hand must do.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { replay, withPhone } from '../../../../scripts/replay/replay';

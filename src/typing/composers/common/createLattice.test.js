@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { packLexicon } from '../../../../scripts/dictionaries/packLexicon';
 import { packConnections } from '../../../../scripts/japanese/packConnections';
 import { openConnections } from '../japanese/connections';

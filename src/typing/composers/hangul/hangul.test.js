@@ -1,5 +1,5 @@
 import { disassemble } from 'es-hangul';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { replay } from '../../../../scripts/replay/replay';
 import { BACKSPACE, ENTER, scenarioIn } from '../../../../test/languages';
 

@@ -1,7 +1,7 @@
-// U+200C is the half space that parts a word from its affix. The vowel marks are on the pe key.
+// The last key is the half space (U+200C), which parts a word from its affix. The vowel marks are on the pe key.
 export const layouts = {
   standard: {
-    rows: ['ض ص ث ق ف غ ع ه خ ح ج', 'ش س ی ب ل ا ت ن م ک گ', 'ظ ط ژ ز ر ذ د پ و چ'],
+    rows: ['ض ص ث ق ف غ ع ه خ ح ج چ', 'ش س ی ب ل ا ت ن م ک گ', 'ظ ط ژ ز ر ذ د پ و \u200c'],
     caseless: true,
     rtl: true,
     more: {
@@ -14,6 +14,6 @@ export const layouts = {
     },
     digits: '۱ ۲ ۳ ۴ ۵ ۶ ۷ ۸ ۹ ۰',
     comma: '،',
-    punctuation: '\u200C ؟ ! ؛ : « » ٪ …',
+    punctuation: '؟ ! ؛ : « » ٪ …',
   },
 };
