@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { STANDARD } from '../src/skins/catalogue';
 import { FONTS, KEY_SHAPES, KEY_STYLES, PATTERNS, idsOf } from '../src/skins/options';

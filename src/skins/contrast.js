@@ -21,6 +21,12 @@ export function blend(under, over, alpha) {
 export const ramp = (from, to, steps = 8) =>
   Array.from({ length: steps + 1 }, (_, step) => blend(from, to, step / steps));
 
+/** The least alpha, in twentieths, at which `over` painted on `under` gives a colour that `suffices`. */
+export function leastBlend(under, over, suffices) {
+  const steps = Array.from({ length: 20 }, (_, step) => step / 20);
+  return steps.find((alpha) => suffices(blend(under, over, alpha))) ?? 1;
+}
+
 export const withAlpha = (color, alpha) => colord(color).alpha(alpha).toHex();
 
 export const contrast = (one, other) => colord(one).contrast(other);

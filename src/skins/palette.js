@@ -1,16 +1,12 @@
 import { skinAt } from './catalogue/standard';
-import { BLACK, WHITE, blend, contrast, isLight, mutedInk } from './contrast';
+import { BLACK, WHITE, blend, contrast, isLight, leastBlend, mutedInk } from './contrast';
 import { schemeFor } from './scheme';
 
 /** The nearest thing to `color` that `ink` reads on, moving it away from the ink in small steps. */
 function groundFor(ink, color) {
   const away = isLight(ink) ? BLACK : WHITE;
-  const steps = Array.from({ length: 21 }, (_, step) => step / 20);
-  return blend(
-    color,
-    away,
-    steps.find((amount) => contrast(ink, blend(color, away, amount)) >= 4.6),
-  );
+  const amount = leastBlend(color, away, (moved) => contrast(ink, moved) >= 4.6);
+  return blend(color, away, amount);
 }
 
 /**

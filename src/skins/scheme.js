@@ -9,6 +9,7 @@ import {
   deep,
   inkOn,
   isLight,
+  leastBlend,
   lighter,
   mutedInk,
   pale,
@@ -17,8 +18,6 @@ import {
 
 /** Glass holds whatever shows through it between these two greys' luminances, so one ink reads on all of it. */
 export const GLASS_RANGE = { dark: [BLACK, '#696969'], light: ['#b4b4b4', WHITE] };
-/** Over a moving picture, a veil of this alpha does the same job. */
-export const VEIL_ALPHA = 0.75;
 
 /** The background's colours: `all` that may appear in it, and the one that stands for it. `busy` ones have detail. */
 function groundOf(background) {
@@ -39,18 +38,16 @@ function groundOf(background) {
 
 function glassOf({ keyColor, opacity }, ground) {
   // A whisper of tint cannot turn a dark scene into light glass, so the two are weighed together.
-  const strength = opacity / 100;
-  const light = contrast(blend(ground.color, keyColor, Math.min(1, strength * 1.6)), WHITE) < 3.4;
+  const strength = opacity * 0.009;
+  const light = contrast(blend(ground.color, keyColor, Math.min(1, strength * 1.8)), WHITE) < 3.4;
   const hue = blend(ground.color, keyColor, 0.5);
   const behind = GLASS_RANGE[light ? 'light' : 'dark'];
-  return {
-    light,
-    behind,
-    tint: keyColor,
-    strength,
-    veil: light ? pale(hue) : deep(hue),
-    ink: inkOn(behind, hue),
-  };
+  const veil = light ? pale(hue) : deep(hue);
+  // Over a moving picture a veil keeps the glass in range: the thinnest that tames the worst of frames.
+  const [worst, limit] = light ? [BLACK, behind[0]] : [WHITE, behind[1]];
+  const tinted = blend(worst, keyColor, strength);
+  const veilAlpha = leastBlend(tinted, veil, (color) => contrast(color, worst) > contrast(limit, worst));
+  return { light, behind, tint: keyColor, strength, veil, veilAlpha, ink: inkOn(behind, hue) };
 }
 
 function outlined(ground, hue) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { luminanceOf, ratio } from '../../test/measureLettering';
 import { customSkin } from '../../test/skinArbitraries';

@@ -1,5 +1,5 @@
 import { WHITE } from '../contrast';
-import { VEIL_ALPHA } from '../scheme';
+
 import { CAP_PAINTERS, cutGlow } from './caps';
 import { glassShader, makeGlass } from './glass';
 import { paintGround } from './ground';
@@ -11,8 +11,6 @@ import { ClipOp } from './skiaEnums';
 
 const TOOLBAR_INSET = 3;
 
-const needsGlass = ({ keyStyle, scheme }) => keyStyle === 'frosted' || scheme.sheet.glazed;
-
 /**
  * The background of a keyboard of that size, and the same seen through glass. It is kept while layouts
  * change. With `moving`, the background is another layer's to draw, and a veil stands in for the glass.
@@ -23,13 +21,17 @@ export function createBackdrop(Skia, outfit, size, { image = null, moving = fals
     pen.canvas.clipRect(boxOf(size), ClipOp.Intersect, false);
     if (!moving) paintGround(pen, size, { background, color: scheme.ground.color, image });
   });
-  const glass = needsGlass(outfit) && !moving ? makeGlass(Skia, ground, size, scheme.glass) : null;
+  let glass = null;
 
   /** Fills a shape with glass. `origin` is where the pen's origin lies on the background. */
-  function glaze(pen, outline, origin = { x: 0, y: 0 }) {
-    if (glass) return pen.draw(outline, { shader: glassShader(pen, glass, size, origin) });
-    pen.draw(outline, { color: scheme.glass.tint, alpha: scheme.glass.strength });
-    pen.draw(outline, { color: scheme.glass.veil, alpha: VEIL_ALPHA });
+  function glaze(pen, outline, origin) {
+    if (moving) {
+      pen.draw(outline, { color: scheme.glass.tint, alpha: scheme.glass.strength });
+      pen.draw(outline, { color: scheme.glass.veil, alpha: scheme.glass.veilAlpha });
+      return;
+    }
+    glass ??= makeGlass(Skia, ground, size, scheme.glass);
+    pen.draw(outline, { shader: glassShader(pen, glass, size, origin) });
   }
 
   function dispose() {
@@ -58,8 +60,15 @@ export function glassShapes(outfit, geometry, showKeys) {
   return [...toolbar, ...keys.map(({ key, cap }) => ({ origin: key, outline: cap.outline }))];
 }
 
-export const paintGlowCuts = (pen, outfit, geometry) =>
-  everyCap(pen, outfit, geometry, ({ cap }) => cutGlow(pen, cap));
+/** Keys that look alike are one small picture, stamped many times. */
+const stampCaps = (pen, outfit, geometry, layer, paint) =>
+  everyCap(pen, outfit, geometry, ({ key, cap }) => {
+    const draw = () =>
+      pen.keep(record(pen.Skia, (capPen) => paint(capPen, cap, outfit.scheme.faces[key.role])));
+    pen.canvas.drawPicture(pen.once(`${layer} ${key.role} ${cap.outline}`, draw));
+  });
+
+export const paintGlowCuts = (pen, outfit, geometry) => stampCaps(pen, outfit, geometry, 'glow', cutGlow);
 
 /** The background and the blank keys: all that shift leaves alone. */
 export function paintBoard(pen, outfit, backdrop, geometry, showKeys = true) {
@@ -76,8 +85,8 @@ export function paintBoard(pen, outfit, backdrop, geometry, showKeys = true) {
       stroke: 0.8,
     });
   }
-  everyCap(pen, outfit, geometry, ({ key, cap }) =>
-    CAP_PAINTERS[keyStyle](pen, cap, scheme.faces[key.role], scheme),
+  stampCaps(pen, outfit, geometry, 'cap', (capPen, cap, face) =>
+    CAP_PAINTERS[keyStyle](capPen, cap, face, scheme),
   );
   if (keyStyle === 'rgb') paintGlowCuts(pen, outfit, geometry);
 }

@@ -4,33 +4,21 @@ import { BlendMode, BlurStyle, PathOp, TileMode } from './skiaEnums';
 // Everything here draws one cap at the origin, and keeps to its edge: the face under the lettering stays the
 // flat colour that its ink was chosen for.
 
-/** The sliver that shows under a cap when a copy of it sits `depth` lower. */
-function lipOf(pen, outline, depth) {
-  return pen.once(`lip ${outline}`, () => {
-    const lowered = outline.replace(
-      /([ML]|A\S+ \S+ 0 0 [01] )(\S+) (-?[\d.]+)/g,
-      (_, command, x, y) => `${command}${x} ${Number(y) + depth}`,
-    );
-    return pen.keep(pen.Skia.Path.MakeFromOp(pen.path(lowered), pen.path(outline), PathOp.Difference));
-  });
-}
+/** What is left of one shape outside another. */
+const without = (pen, shape, other) =>
+  pen.keep(pen.Skia.Path.MakeFromOp(pen.path(shape), pen.path(other), PathOp.Difference));
 
 /** A hairline that catches the light at the top and fades down the sides. */
-function paintRim(pen, { outline, face }, color, [top, bottom], stroke = 0.8) {
-  const paint = pen.once(`rim ${color} ${top} ${face.y} ${face.height}`, () => {
-    const colors = [top, bottom, bottom].map((alpha) => withAlpha(color, alpha));
-    return pen.paint({ stroke, shader: pen.gradient([0, face.y], [0, face.y + face.height], colors) });
-  });
-  pen.canvas.drawPath(pen.path(outline), paint);
+function paintRim(pen, { outline, face }, [top, bottom], stroke = 0.8) {
+  const colors = [top, bottom, bottom].map((alpha) => withAlpha(WHITE, alpha));
+  pen.draw(outline, { stroke, shader: pen.gradient([0, face.y], [0, face.y + face.height], colors) });
 }
 
 function paintSkirt(pen, cap, { fill, alpha }) {
-  const skirt = pen.once(`skirt ${cap.outline}`, () =>
-    pen.keep(pen.Skia.Path.MakeFromOp(pen.path(cap.outline), pen.path(cap.top), PathOp.Difference)),
-  );
+  const skirt = without(pen, cap.outline, cap.top);
   const strength = Math.max(alpha, 0.5) * (isLight(fill) ? 0.2 : 0.4);
   pen.canvas.drawPath(skirt, pen.paint({ color: deep(blend(fill, BLACK, 0.5)), alpha: strength }));
-  paintRim(pen, { outline: cap.top, face: cap.face }, WHITE, isLight(fill) ? [0.9, 0.35] : [0.26, 0.07]);
+  paintRim(pen, { outline: cap.top, face: cap.face }, isLight(fill) ? [0.9, 0.35] : [0.26, 0.07]);
 }
 
 export function paintFace(pen, cap, face) {
@@ -40,7 +28,7 @@ export function paintFace(pen, cap, face) {
 
 function paintLip(pen, cap, { ground }, strength) {
   const [color, alpha] = isLight(ground.color) ? [deep(ground.color), 0.24] : [BLACK, 0.42];
-  pen.canvas.drawPath(lipOf(pen, cap.outline, 1.2), pen.paint({ color, alpha: alpha * strength }));
+  pen.canvas.drawPath(without(pen, cap.lowered, cap.outline), pen.paint({ color, alpha: alpha * strength }));
 }
 
 function paintSolid(pen, cap, face, scheme) {
@@ -52,7 +40,7 @@ function paintSolid(pen, cap, face, scheme) {
     const edge = light ? deep(scheme.ground.color) : blend(WHITE, scheme.faces.action.fill, 0.5);
     pen.draw(cap.outline, { color: edge, alpha: (light ? 0.2 : 0.3) * face.alpha, stroke: 0.8 });
   } else if (!cap.top && !light) {
-    paintRim(pen, cap, WHITE, [0.15 * face.alpha, 0.03 * face.alpha]);
+    paintRim(pen, cap, [0.15 * face.alpha, 0.03 * face.alpha]);
   }
 }
 
@@ -63,12 +51,12 @@ export const CAP_PAINTERS = {
     paintFace(pen, cap, face);
     // A light line on a dark one shows on any picture.
     pen.draw(cap.outline, { color: BLACK, alpha: 0.09, stroke: 2.2 });
-    paintRim(pen, cap, WHITE, isLight(face.ink) ? [0.6, 0.3] : [0.95, 0.75], 0.9);
+    paintRim(pen, cap, isLight(face.ink) ? [0.6, 0.3] : [0.95, 0.75], 0.9);
   },
   frosted(pen, cap, face, scheme) {
     paintLip(pen, cap, scheme, 0.6);
     paintFace(pen, cap, face);
-    paintRim(pen, cap, WHITE, scheme.glass.light ? [0.95, 0.35] : [0.42, 0.1]);
+    paintRim(pen, cap, scheme.glass.light ? [0.95, 0.35] : [0.42, 0.1]);
   },
 };
 

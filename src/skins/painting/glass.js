@@ -34,7 +34,7 @@ half4 main(float2 point) {
     float3 hue = toLinear(tint.rgb) + 0.002;
     float luma = dot(color, LUMA);
     hue *= min(luma / dot(hue, LUMA), 1 / max(hue.r, max(hue.g, hue.b)));
-    color = holdUnder(mix(color, hue, 0.6 * smoothstep(limit * 0.7, limit * 2.6, luma)), limit);
+    color = holdUnder(mix(color, hue, 0.8 * smoothstep(limit * 0.7, limit * 2.6, luma)), limit);
   }
   return half4(toGamma(saturate(color)), 1);
 }`;
@@ -70,7 +70,7 @@ export function makeGlass(Skia, ground, size, { light, tint, strength }) {
   });
   return step((pen) => {
     const [red, green, blue] = Skia.Color(tint);
-    const uniforms = [red, green, blue, strength * 0.9, light ? 1 : 0, light ? LIMIT.light : LIMIT.dark];
+    const uniforms = [red, green, blue, strength, light ? 1 : 0, light ? LIMIT.light : LIMIT.dark];
     const shader = effectOf(Skia).makeShaderWithChildren(uniforms, [shaderOf(pen, pen.keep(blurred))]);
     pen.fill(boxOf(small), { shader: pen.keep(shader) });
   });

@@ -70,9 +70,14 @@ const SHAPES = {
   notched,
 };
 
+const LIP = 1.2;
+
 /**
- * A cap of that size at the origin: its `outline`, a keycap's `top`, the `face` that lettering is centred
- * on, and how far the top right `corner` is cut away. `unit` is the width of the layout's letter keys.
+ * A cap of that size at the origin: its `outline`, the same `lowered` to make a lip, a keycap's `top`, the
+ * `face` that lettering is centred on, and how far the top right `corner` is cut away. `unit` is the width
+ * of the layout's letter keys.
  */
-export const capOf = (shapeId, { width, height }, unit) =>
-  SHAPES[shapeId]({ x: 0, y: 0, width, height }, unit);
+export function capOf(shapeId, { width, height }, unit) {
+  const at = (y) => SHAPES[shapeId]({ x: 0, y, width, height }, unit);
+  return { ...at(0), lowered: at(LIP).outline };
+}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createHeadlessSkia } from '../../../test/headlessSkia';
 import { findMarks, weakestMark, weakestOver } from '../../../test/measureLettering';

@@ -70,7 +70,7 @@ const PAINTERS = {
     lattice(box, 27, 22, 0.5, (x, y, index) => {
       const size = scatter(index, 4);
       const [svg, scale] =
-        size > 0.72 ? [STAR, 0.15] : size > 0.4 ? [SPARKLE, 0.14] : [circle(0, 0, 30), 0.04];
+        size > 0.55 ? [STAR, 0.17] : size > 0.25 ? [SPARKLE, 0.17] : [circle(0, 0, 30), 0.05];
       pen.at({ ...jittered(index, x, y, 15), scale }, () => pen.draw(svg, { color, alpha: 0.5 + size / 2 }));
     }),
 
@@ -81,7 +81,7 @@ const PAINTERS = {
 
   terrazzo: (pen, box, color) =>
     lattice(box, 23, 19, 0.5, (x, y, index) =>
-      pen.at({ ...jittered(index, x, y, 10), scale: 0.3 + scatter(index, 4) ** 2 * 0.8 }, () =>
+      pen.at({ ...jittered(index, x, y, 10), scale: 0.45 + scatter(index, 4) ** 2 * 0.7 }, () =>
         pen.draw(chip(index % 7), { color, alpha: [1, 0.6, 0.3][index % 3] }),
       ),
     ),
