@@ -18,17 +18,17 @@ export default function App() {
       <ErrorBoundary FallbackComponent={Failure}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <AppWindow>
-              <ConfirmProvider>
-                <BottomSheetModalProvider>
-                  <StorageGate>
+            <StorageGate>
+              <AppWindow>
+                <ConfirmProvider>
+                  <BottomSheetModalProvider>
                     <SetupProvider>
                       <Navigation />
                     </SetupProvider>
-                  </StorageGate>
-                </BottomSheetModalProvider>
-              </ConfirmProvider>
-            </AppWindow>
+                  </BottomSheetModalProvider>
+                </ConfirmProvider>
+              </AppWindow>
+            </StorageGate>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </ErrorBoundary>

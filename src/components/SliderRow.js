@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZE } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
@@ -20,6 +20,8 @@ export function SliderRow({
 }) {
   const { colors } = useTheme();
   const [dragged, setDragged] = useState(null);
+  const sliding = useRef(false);
+  const snap = (next) => Math.round(next / step) * step;
   const shown = format(dragged ?? value);
 
   const slider = (
@@ -35,12 +37,16 @@ export function SliderRow({
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.track}
       thumbTintColor={colors.accent}
+      onSlidingStart={() => (sliding.current = true)}
       onValueChange={(next) => {
-        setDragged(next);
-        onValueChange?.(next);
+        onValueChange?.(snap(next));
+        // TalkBack moves the thumb without a slide.
+        if (sliding.current) setDragged(snap(next));
+        else onCommit?.(snap(next));
       }}
       onSlidingComplete={(next) => {
-        onCommit?.(next);
+        sliding.current = false;
+        onCommit?.(snap(next));
         setDragged(null);
       }}
     />

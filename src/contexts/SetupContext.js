@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { host } from '../../modules/keyboard-host';
 import { useForeground } from '../hooks/useForeground';
 
@@ -11,6 +12,7 @@ const SetupContext = createContext(null);
 export function SetupProvider({ children }) {
   const [status, setStatus] = useState(null);
   const foreground = useForeground();
+  const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
     if (!foreground) return undefined;
@@ -22,10 +24,11 @@ export function SetupProvider({ children }) {
           : { enabled, selected, done: enabled && selected },
       );
     }
-    check();
-    const timer = setInterval(check, POLL_MS);
+    const poll = () => check().catch(showBoundary);
+    poll();
+    const timer = setInterval(poll, POLL_MS);
     return () => clearInterval(timer);
-  }, [foreground]);
+  }, [foreground, showBoundary]);
 
   return status && <SetupContext value={status}>{children}</SetupContext>;
 }

@@ -11,6 +11,12 @@ import { SkinnedKeyboard } from './SkinnedKeyboard';
 
 const SHOWN_CHARACTERS = 36;
 
+// A browser can only cut a line at its end, which is where the typing is.
+function tailOf(line) {
+  const characters = [...line];
+  return characters.length > SHOWN_CHARACTERS ? `…${characters.slice(-SHOWN_CHARACTERS).join('')}` : line;
+}
+
 /** Lies in the headroom, where the popups of the top row rise over it. */
 function TypedLine({ keyboard, text }) {
   const styles = useStyles();
@@ -25,7 +31,7 @@ function TypedLine({ keyboard, text }) {
           numberOfLines={1}
           ellipsizeMode="head"
         >
-          {[...line].slice(-SHOWN_CHARACTERS).join('') || 'Tap the keys to try this skin'}
+          {tailOf(line) || 'Tap the keys to try this skin'}
         </Text>
       </View>
     </View>

@@ -6,7 +6,7 @@ import { PlainKeys } from './keys/PlainKeys';
 import { SkinnedKeys } from './keys/SkinnedKeys';
 import { Surface } from './Surface';
 
-export const SKIN_FAILED = 'This skin couldn’t be drawn, so a plain keyboard stands in for it.';
+const SKIN_FAILED = 'This skin couldn’t be drawn, so a plain keyboard stands in for it.';
 
 /** A surface that types whatever fails to draw: a broken skin gives way to Standard, and broken Skia to views. */
 export function SkinnedKeyboard({ keyboard, skin, ...props }) {

@@ -13,6 +13,7 @@ function useRepeat(action) {
   useEffect(() => () => stop.current?.(), []);
   return {
     onPressIn() {
+      stop.current?.(); // React Native skips the press-out between two quick taps.
       touched.current = true;
       keyboard.feedback();
       action();
