@@ -30,8 +30,10 @@ export async function openSqlJs(bytes) {
       return { changes: sqlite.getRowsModified() };
     },
 
-    /** Ends the connection as a dying process would, without committing, and gives the database file. */
+    /** Ends the connection and gives the database file. As after a crash, what was not committed is undone. */
     kill() {
+      // The savepoint opens a transaction if there is none, so that there is always one to roll back.
+      sqlite.run('SAVEPOINT dying; ROLLBACK');
       const file = Buffer.from(sqlite.export());
       sqlite.close();
       prepared.clear();
