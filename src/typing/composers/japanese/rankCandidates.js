@@ -17,11 +17,13 @@ export function rankCandidates(reading, conversion, learned, predicts) {
 
   const wholeWords = otherCuts.find(([first]) => first?.length === length) ?? [];
 
-  const learnedAs = (part) => learned.withReading(part).filter((entry) => entry.reading === part);
-  const used = (part) => learnedAs(part).map(({ word }) => ({ text: word, length: part.length }));
-  const longer = learned
-    .withReading(reading)
-    .filter((entry) => entry.reading !== reading)
+  const familiar = learned.withReading(reading.slice(0, firstCut));
+  const used = (part) =>
+    familiar
+      .filter((entry) => entry.reading === part)
+      .map(({ word }) => ({ text: word, length: part.length }));
+  const longer = familiar
+    .filter((entry) => entry.reading !== reading && entry.reading.startsWith(reading))
     .slice(0, LEADING_PREDICTIONS)
     .map((entry) => ({ text: entry.word, reading: entry.reading }));
   const completions = (predicts ? longer.concat(predictions()) : []).map((word) => ({ ...word, length }));
