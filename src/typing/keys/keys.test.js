@@ -15,6 +15,8 @@ describe('automatic capitals', () => {
     ['Sí. ¿‸', 'once'],
     ['list\n‸', 'once'],
     ['Go. «now»', 'once'],
+    ['Πώς; ‸', 'once'],
+    ['Go; ‸', 'off'],
     ['Go.‸', 'off'],
     ['Go, ‸', 'off'],
     ['3.‸', 'off'],
