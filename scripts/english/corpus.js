@@ -1,27 +1,38 @@
 import { join } from 'node:path';
 import { Marker } from '../../src/typing/suggestions/english/format';
 import { fold, markerOf, tokenize } from '../../src/typing/suggestions/english/text';
-import { readLines } from './readLines';
+import { readLines, readOwnLines } from './readLines';
 
 /** How much a sentence of each source counts. Self-dialogue leans to films and sport, and CaSiNo to camping. */
 export const SOURCE_WEIGHTS = {
   tatoeba: 1,
   'common-voice': 0.7,
-  'persona-chat': 0.7,
-  'self-dialogue': 0.4,
-  casino: 0.4,
-  messages: 6,
+  'persona-chat': 0.4,
+  'self-dialogue': 0.3,
+  casino: 0.7,
+  messages: 10,
 };
 
 // Tatoeba's stock names stand for any name.
 const STOCK_NAMES = /\b(Tom|Mary|Boston)\b/g;
 const USUALLY_CONTRACTIONS = ['cant', 'wont'];
 
+const HELD_OUT_EVERY = 500;
+
+const isHeldOut = (_, index) => index % HELD_OUT_EVERY === 0;
+const readPublic = (folder, source) => readLines(join(folder, 'corpus', `${source}.txt.xz`));
+
 function readSource(folder, source) {
-  if (source === 'messages') return readLines(join(__dirname, 'data/messages.txt'));
-  const lines = readLines(join(folder, 'corpus', `${source}.txt.xz`));
+  if (source === 'messages') return readOwnLines('messages.txt');
+  const lines = readPublic(folder, source).filter((line, index) => !isHeldOut(line, index));
   return source === 'tatoeba' ? lines.map((line) => line.replace(STOCK_NAMES, 'Xxxx')) : lines;
 }
+
+/** Lines that the model never sees, from the sources that are free of typing mistakes. */
+export const readHeldOut = (folder) =>
+  ['tatoeba', 'common-voice', 'persona-chat'].flatMap((source) =>
+    readPublic(folder, source).filter(isHeldOut),
+  );
 
 /** Returns `split(line)`, which gives each sentence of a line as word and marker ids. */
 export function createSentenceSplitter(words) {

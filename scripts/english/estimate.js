@@ -3,11 +3,11 @@ import { emptyCounts } from './counts';
 export const SMOOTHING = {
   trigramDiscounts: [0.88, 1.35, 1.8],
   bigramDiscounts: [0.85, 1.3, 1.7],
-  trigramPrior: 1,
+  trigramPrior: 0.4,
   bigramPrior: 2,
-  listShare: 0.5,
-  listFlatness: 0.85,
-  classPrior: 5,
+  listShare: 0.7,
+  listFlatness: 0.95,
+  classPrior: 1,
 };
 
 const total = (values) => values.reduce((sum, value) => sum + value, 0);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { formOf } from '../../src/typing/suggestions/english/form';
 import { Flag } from '../../src/typing/suggestions/english/format';
 import { capitalise, fold, isCapitalised, keysOf } from '../../src/typing/suggestions/english/text';
-import { readLines } from './readLines';
+import { readLines, readOwnLines } from './readLines';
 
 const BRITISH_LISTS =
   /^(british|british_z|british_variant_1|canadian)-(words|upper)\.(10|20|35|40|50|55|60)$/;
@@ -20,10 +20,7 @@ const TO_AMERICAN = [
   [/grey/, 'gray'],
 ];
 
-function readOwnList(name) {
-  const lines = readLines(join(__dirname, 'data', name)).filter((line) => !line.startsWith('#'));
-  return lines.map((line) => line.split(' '));
-}
+const readOwnList = (name) => readOwnLines(name).map((line) => line.split(' '));
 
 function readBritishForms(scowlFolder) {
   return readdirSync(scowlFolder)

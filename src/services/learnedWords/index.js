@@ -2,7 +2,7 @@ import { createVocabulary } from './createVocabulary';
 import { createWriteQueue } from './createWriteQueue';
 
 // Rows arrive a page at a time, so that a large vocabulary never holds up a key.
-const PAGE_ROWS = 250;
+export const PAGE_ROWS = 250;
 
 const READ_PAGE = `SELECT word, reading, count, last_used AS lastUsed FROM learned_words
   WHERE language = ? AND (word, reading) > (?, ?) ORDER BY word, reading LIMIT ${PAGE_ROWS}`;

@@ -4,56 +4,85 @@ import { fold, isCapitalised, keysOf, letterAt } from './text';
 import { CORRECTION, FORM } from './weights';
 
 const PRONOUN_I = /^i('(m|d|ll|ve))?$/;
+const DRAWN_OUT = /(.)\1\1$/;
+const LONGEST_ABBREVIATION = 3;
 const LONG_NAME = 6;
 
-// The part of a candidate's slips that stray fingers alone would cost.
-function touchCost(keys, strokes) {
-  if (keys.length !== strokes.length) return Infinity;
-  return strokes.reduce((sum, { touch }, at) => sum + touch[letterAt(keys, at)], 0);
+function describeTyped({ lexicon, word: { text, startsSentence } }) {
+  const id = lexicon.find(text);
+  const flags = id < 0 ? 0 : lexicon.flags[id];
+  const lacksCapital =
+    (flags & (Flag.CAPITALISED | Flag.EITHER_CASE)) === Flag.CAPITALISED && !isCapitalised(text);
+  return {
+    id,
+    flags,
+    lacksCapital,
+    // "im" and "ot" are slips far more often than they are IM and OT.
+    isRealWord: id >= 0 && !(lacksCapital && text.length <= LONGEST_ABBREVIATION),
+    isName: isCapitalised(text) && !startsSentence,
+  };
 }
 
-function isPossessiveOfKnownWord(lexicon, text) {
-  return text.endsWith("'s") && lexicon.find(text.slice(0, -2)) >= 0;
+function isDeliberate({ lexicon, word: { text } }, typed) {
+  if (typed.flags & Flag.OFFENSIVE || DRAWN_OUT.test(text)) return true;
+  return (
+    text.includes("'") && (typed.id >= 0 || (text.endsWith("'s") && lexicon.find(text.slice(0, -2)) >= 0))
+  );
 }
 
-/**
- * The text that should replace the typed word at a space, or null. The likeliest whole word must beat what the user
- * may have meant as typed: a dictionary word, a word that the dictionary lacks, or the start of a longer one.
- */
-export function chooseCorrection({ lexicon, unknownWordCost, context, ranking, word, keys }, { strokes }) {
-  const { text, startsSentence } = word;
-  if (PRONOUN_I.test(text)) return `I${text.slice(1)}`;
-  const [best] = ranking.whole.items;
-  const typedId = lexicon.find(text);
-  if (!best || best.id === typedId || best.flags & Flag.OFFENSIVE) return null;
-  const typedFlags = typedId < 0 ? 0 : lexicon.flags[typedId];
-  if (typedFlags & Flag.OFFENSIVE || isPossessiveOfKnownWord(lexicon, text)) return null;
+function isNearMiss(meantKeys, strokes) {
+  if (meantKeys.length !== strokes.length) return false;
+  return (
+    strokes.reduce((sum, { touch }, at) => sum + touch[letterAt(meantKeys, at)], 0) < CORRECTION.nearMiss
+  );
+}
 
+function isAllowedChange({ languageModel, word, keys }, typed, best, meantKeys, strokes) {
+  const hasApostrophe = Boolean(best.flags & Flag.APOSTROPHE);
+  if (word.text.includes("'") && !hasApostrophe) return false;
+  if (best.head !== NO_HEAD) return !typed.isRealWord && !typed.isName;
+  if (meantKeys === keys) return hasApostrophe;
+  if (isNearMiss(meantKeys, strokes)) return true;
+
+  // Anything more than a finger at the edge of a key is done to no real word, and to no name but the likes of February.
+  const isCommonName =
+    best.flags & Flag.CAPITALISED && languageModel.costAlone(best.id) < CORRECTION.commonName;
+  if (typed.isRealWord || (typed.isName && !(isCommonName && keys.length >= LONG_NAME))) return false;
+  return best.slips <= CORRECTION.mostSlips + CORRECTION.mostSlipsPerLetter * keys.length;
+}
+
+// The user may have meant a dictionary word, a word that the dictionary lacks, or the start of a longer one.
+function costAsTyped({ unknownWordCost, context, ranking, word, keys }, typed, meantKeys) {
+  const {
+    unknownName,
+    unknownCapitalised,
+    unknownWord,
+    unknownLetters,
+    unfinishedWord,
+    unfinishedPerLetter,
+  } = CORRECTION;
+  const unknown = typed.isName ? unknownName : isCapitalised(word.text) ? unknownCapitalised : unknownWord;
+  return Math.min(
+    typed.id < 0 ? Infinity : context.cost(typed.id) + (typed.lacksCapital ? FORM.missingCapitals : 0),
+    unknown + unknownLetters * unknownWordCost(keys),
+    meantKeys === keys
+      ? Infinity
+      : ranking.completionCost + unfinishedWord + unfinishedPerLetter * keys.length,
+  );
+}
+
+/** The text that should replace the typed word at a space, or null unless that is clearly likelier. */
+export function chooseCorrection(query, { strokes }) {
+  const { ranking, word } = query;
+  if (PRONOUN_I.test(word.text)) return `I${word.text.slice(1)}`;
+  const best = ranking.whole.items[0];
+  if (!best || best.flags & Flag.OFFENSIVE) return null;
   const correction = ranking.textOf(best);
-  if (fold(correction) === fold(text)) return null;
-  const correctionKeys = keysOf(correction);
-  const isName = isCapitalised(text) && !startsSentence;
-  const isAbbreviation =
-    typedFlags & Flag.CAPITALISED && !(typedFlags & Flag.EITHER_CASE) && !isCapitalised(text);
-  const isRealWord = typedId >= 0 && !(isAbbreviation && keys.length <= 3);
+  if (fold(correction) === fold(word.text)) return null;
 
-  // A real word or a name is only ever changed for a near miss of the finger, or an apostrophe.
-  const isNearMiss = best.head === NO_HEAD && touchCost(correctionKeys, strokes) < CORRECTION.nearMiss;
-  const isMisspeltName = !isRealWord && best.flags & Flag.CAPITALISED && keys.length >= LONG_NAME;
-  if ((isRealWord || (isName && !isMisspeltName)) && !isNearMiss) return null;
-  const addsApostrophe = best.flags & Flag.APOSTROPHE;
-  if (text.includes("'") && (typedId >= 0 || !addsApostrophe)) return null;
-  if (correctionKeys === keys && best.head === NO_HEAD && !addsApostrophe) return null;
-  const mostSlips = CORRECTION.mostSlips + CORRECTION.mostSlipsPerLetter * keys.length;
-  if (best.head === NO_HEAD && best.slips > mostSlips) return null;
-
-  const asUnknown =
-    (isName ? CORRECTION.unknownName : CORRECTION.unknownWord) +
-    CORRECTION.unknownLetters * unknownWordCost(keys);
-  const asKnown =
-    typedId < 0 ? Infinity : context.cost(typedId) + (isAbbreviation ? FORM.missingCapitals : 0);
-  const asUnfinished =
-    correctionKeys === keys ? Infinity : ranking.completionCost + CORRECTION.unfinishedWord;
-  const margin = isRealWord ? CORRECTION.realWordMargin : CORRECTION.margin;
-  return best.cost + margin < Math.min(asUnknown, asKnown, asUnfinished) ? correction : null;
+  const typed = describeTyped(query);
+  const meantKeys = keysOf(correction);
+  if (isDeliberate(query, typed) || !isAllowedChange(query, typed, best, meantKeys, strokes)) return null;
+  const margin = typed.isRealWord ? CORRECTION.realWordMargin : CORRECTION.margin;
+  return best.cost + margin < costAsTyped(query, typed, meantKeys) ? correction : null;
 }

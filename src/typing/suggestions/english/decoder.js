@@ -11,6 +11,7 @@ import { createSearch } from './search';
 import { keysOf, markerOf, tokenize } from './text';
 
 const CONTEXT_CHARACTERS = 48;
+const SHORTEST_SOUND = 4;
 
 /** Opens the model in place. The decoder carries its search from one call to the next, whoever makes it. */
 export function openDecoder(bytes) {
@@ -66,12 +67,10 @@ export function openDecoder(bytes) {
       offerCompletions(query, found);
       if (keys) offerWholeWords(query, found);
       if (personal) offerPersonalWords(query, found);
+      if (keys.length >= SHORTEST_SOUND) ranking.favourSoundalikes(keys);
 
-      const { items } = ranking.strip;
       return {
-        words: items
-          .filter(({ cost }) => cost <= ranking.strip.limit)
-          .map((item) => ({ id: item.id, text: ranking.textOf(item) })),
+        words: ranking.best(keys).map((item) => ({ id: item.id, text: ranking.textOf(item) })),
         correction: corrects && keys ? chooseCorrection(query, found) : null,
       };
     },

@@ -1,5 +1,9 @@
-import { COST_STEP, pairKey } from './format';
+import { COST_STEP, Marker, pairKey } from './format';
 import { lowerBound } from './lowerBound';
+import { CONTEXT } from './weights';
+
+// How much a word's class is expected to lower its cost at most.
+const CLASS_REACH = 1.5 / COST_STEP;
 
 const NO_FOLLOWERS = { row: -1, start: 0, end: 0, backoff: 0 };
 
@@ -29,6 +33,9 @@ export function openLanguageModel(sections) {
     const bigramClasses = wordClasses[last] * classCount;
     const trigramClasses = (wordClasses[earlier] * classCount + wordClasses[last]) * classCount;
 
+    const mostAgainst =
+      last === wordCosts.length + Marker.START ? CONTEXT.mostAgainstAtStart : CONTEXT.mostAgainst;
+
     function cost(id) {
       const trigram = lowerBound(trigrams, pair.start, pair.end, id << 8);
       if (trigram < pair.end && trigrams[trigram] >> 8 === id) return (trigrams[trigram] & 255) * COST_STEP;
@@ -38,7 +45,9 @@ export function openLanguageModel(sections) {
         bigram < single.end && bigrams[bigram] >> 8 === id
           ? bigrams[bigram] & 255
           : single.backoff + classBigrams[bigramClasses + wordClass] + wordCosts[id];
-      return (pair.backoff + classTrigrams[trigramClasses + wordClass] + lower) * COST_STEP;
+      const inContext = (pair.backoff + classTrigrams[trigramClasses + wordClass] + lower) * COST_STEP;
+      const most = wordCosts[id] * COST_STEP + mostAgainst;
+      return inContext < most ? inContext : most;
     }
 
     /**
@@ -65,11 +74,9 @@ export function openLanguageModel(sections) {
       }
     }
 
-    return { earlier, last, cost, eachFollower, backoff: (pair.backoff + single.backoff) * COST_STEP };
+    const backoff = Math.min(mostAgainst, (pair.backoff + single.backoff) * COST_STEP);
+    return { last, cost, eachFollower, backoff };
   }
 
   return { after, costAlone: (id) => wordCosts[id] * COST_STEP };
 }
-
-// How much a word's class is expected to lower its cost at most.
-const CLASS_REACH = 1.5 / COST_STEP;

@@ -75,8 +75,8 @@ export function createSpellingRules() {
   return {
     /** By typed letter, then meant letter. */
     wrong: tabulate((typed, meant) => {
-      if (likeliest(typed, meant) || likeliest(meant, typed)) return SLIP.wrongVowel;
-      if (isVowel(typed) && isVowel(meant)) return SLIP.wrongVowel + 1;
+      if (likeliest(typed, meant) || likeliest(meant, typed)) return SLIP.alikeVowel;
+      if (isVowel(typed) && isVowel(meant)) return SLIP.wrongVowel;
       return alike(typed, meant) || alike(meant, typed) ? SLIP.alikeSound : SLIP.wrongLetter;
     }),
 
@@ -92,8 +92,12 @@ export function createSpellingRules() {
     extra: tabulate((before, letter) => {
       if (before === EDGE) return SLIP.extraLetter + SLIP.atFirstLetter;
       if (before === letter) return SLIP.extraDouble;
+      if (letter === letterAt('e', 0)) return SLIP.extraE;
       return isVowel(letter) ? SLIP.extraVowel : SLIP.extraLetter;
     }),
+
+    /** By the two letters as typed. */
+    swapped: tabulate((first, second) => (isVowel(first) && isVowel(second) ? SLIP.vowelSwap : SLIP.swap)),
 
     /** By the last typed letter. */
     respellings: listRespellings(),

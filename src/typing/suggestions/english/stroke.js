@@ -11,11 +11,8 @@ function listRewrites(rules, keys, at) {
   const rewrites = rules.respellings[letter].filter(({ typed }) => keys.endsWith(typed, at + 1));
   if (at >= 1) {
     const previous = letterAt(keys, at - 1);
-    rewrites.push({
-      span: 2,
-      meant: [letter, previous],
-      cost: SLIP.swap + (at === 1 ? SLIP.atFirstLetter / 2 : 0),
-    });
+    const swap = rules.swapped[previous * TABLE_WIDTH + letter] + (at === 1 ? SLIP.atFirstLetter / 2 : 0);
+    rewrites.push({ span: 2, meant: [letter, previous], cost: swap });
     if (at >= 2)
       rewrites.push({ span: 3, meant: [letter, previous, letterAt(keys, at - 2)], cost: SLIP.distantSwap });
   }
@@ -38,12 +35,13 @@ export function readStroke({ rules, letterKeys, keys, at, point }) {
     meant[other] = touch[other] < misspelt ? touch[other] : misspelt;
   }
   const brushed = touch[previous] < TOUCH.wildMiss ? SLIP.extraNeighbour : Infinity;
+  const echoed = keys[at] === keys[at - 2] || keys[at] === keys[at - 3] ? SLIP.extraEcho : Infinity;
   return {
     letter,
     point,
     touch,
     meant,
-    extra: Math.min(rules.extra[previous * TABLE_WIDTH + letter], brushed),
+    extra: Math.min(rules.extra[previous * TABLE_WIDTH + letter], brushed, echoed),
     space: ABOVE_SPACE.includes(keys[at]) ? SLIP.letterForSpace : Infinity,
     rewrites: listRewrites(rules, keys, at),
   };

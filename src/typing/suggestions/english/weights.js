@@ -13,21 +13,26 @@ export const TOUCH = {
 
 export const SLIP = {
   wrongLetter: 10.5,
-  wrongVowel: 5.5,
+  wrongVowel: 6.5,
+  alikeVowel: 5.5,
   alikeSound: 6,
   missingLetter: 6.5,
   missingVowel: 5.2,
   missingSilent: 5.2,
   missingDouble: 3.8,
   extraLetter: 8.5,
-  extraVowel: 6.8,
+  extraVowel: 7.5,
+  extraE: 6.5,
+  extraEcho: 7,
   extraNeighbour: 7.5,
   extraDouble: 4.8,
   swap: 5.5,
+  vowelSwap: 4.5,
   distantSwap: 8.5,
   respelling: 6,
   atFirstLetter: 2,
-  missingSpace: 6.5,
+  sameSound: 2,
+  missingSpace: 8,
   letterForSpace: 7,
 };
 
@@ -41,19 +46,25 @@ export const FORM = {
   strayCapital: 3.5,
 };
 
+// No context makes a word cost more than this over its cost alone. A field may begin with any word at all.
+export const CONTEXT = { mostAgainst: 5, mostAgainstAtStart: 2.5 };
+
 export const SEARCH = {
-  width: 40,
+  width: 32,
   spread: 12,
   personalWidth: 8,
   personalSpread: 7,
   // How much the likeliest word below a node counts, before the word itself is known.
-  lookahead: 0.7,
-  completedStates: 8,
+  lookahead: 0.55,
+  completedStates: 5,
   leastMissing: 3.8,
 };
 
 export const STRIP = {
-  typedPast: 4,
+  typedPast: 5.5,
+  repairTypedPast: 1,
+  repairPerLetter: 1.5,
+  repairHandicap: 5,
   alreadyTyped: 1,
   repairedCompletion: 1,
   leastLikely: 12,
@@ -63,11 +74,14 @@ export const CORRECTION = {
   unknownWord: 5,
   unknownLetters: 1,
   unknownName: 2,
-  unfinishedWord: 4,
+  unknownCapitalised: 3,
+  unfinishedWord: 2,
+  unfinishedPerLetter: 0.8,
   margin: 0.3,
   realWordMargin: 1,
   nearMiss: 3.8,
   unprovenWord: 3,
-  mostSlips: 8,
-  mostSlipsPerLetter: 1.2,
+  mostSlips: 3.5,
+  mostSlipsPerLetter: 1.1,
+  commonName: 11.5,
 };

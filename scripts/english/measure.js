@@ -1,0 +1,19 @@
+// Measures the shipped model and today's weights on text that the model has never seen.
+import { createFileDictionaries } from '../../test/fileDictionaries';
+import { readHeldOut } from './corpus';
+import { measureMisspellings, measureSentences } from './quality';
+import { readOwnLines } from './readLines';
+
+const FINGERS = { spreadX: 0.32, spreadY: 0.2, seed: 20270104 };
+
+const [folder] = process.argv.slice(2);
+const bytes = createFileDictionaries().get('english');
+const pairs = readOwnLines('tuning-misspellings.txt').flatMap((line) =>
+  line.split(' ').map((pair) => pair.split(':')),
+);
+
+console.table({
+  messages: measureSentences(bytes, readOwnLines('tuning-messages.txt'), FINGERS),
+  ...(folder && { 'held-out corpus': measureSentences(bytes, readHeldOut(folder), FINGERS) }),
+});
+console.table({ misspellings: measureMisspellings(bytes, pairs, FINGERS) });
