@@ -21,6 +21,14 @@ export function bootOnAndroid() {
     createAppDictionaries: require('./fileDictionaries').createFileDictionaries,
   }));
 
+  // React logs whatever an error boundary catches, so a logged error fails the test.
+  // Animations tick between the test's steps, which React reports too, but only under test.
+  const faults = [];
+  jest.spyOn(console, 'error').mockImplementation((...parts) => {
+    if (!String(parts[0]).includes('not wrapped in act')) faults.push(parts);
+  });
+  afterEach(() => expect(faults.splice(0)).toEqual([]));
+
   const roots = {};
   jest.spyOn(AppRegistry, 'registerComponent').mockImplementation((root, provide) => (roots[root] = provide));
   require('../index');
