@@ -2,7 +2,7 @@ const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./e2e/support/findChromium');
 
 const PORT = 8123;
-const { E2E_URL } = process.env;
+const E2E_URL = process.env.E2E_URL;
 
 module.exports = defineConfig({
   testDir: 'e2e',

@@ -10,12 +10,12 @@ test('the menu opens every screen', async ({ page, app }) => {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('menu')).toBeHidden();
 
-  expect(titles).toHaveLength(10);
   for (const title of titles) {
     await app.goTo(title);
     await app.expectScreen(title);
     await expect(page.getByText('This screen stopped working')).toBeHidden();
   }
+  expect(titles).toHaveLength(10);
 });
 
 test('tabs switch screens, and Back returns to where the user came from', async ({ page, app }) => {

@@ -14,8 +14,8 @@ export default function LicencesScreen() {
       </Text>
       {SECTIONS.map(({ title, credits }) => (
         <Group key={title} title={title}>
-          {credits.map((credit) => (
-            <Credit key={credit.name} {...credit} />
+          {credits.map((credit, index) => (
+            <Credit key={index} {...credit} />
           ))}
         </Group>
       ))}
