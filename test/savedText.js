@@ -1,3 +1,5 @@
+import { setImmediate as promisesSettled } from 'node:timers/promises';
+
 import { createSimulatedClock } from '../src/typing/simulation/simulatedClock';
 
 export const HOUR = 60 * 60 * 1000;
@@ -6,11 +8,7 @@ export const ORDINARY_FIELD = { capture: true };
 /** Monday 4 January 2027, 09:05 local time. `pass` lets time go by. */
 export function createMondayClock() {
   const clock = createSimulatedClock(new Date(2027, 0, 4, 9, 5).getTime());
-  function pass(milliseconds) {
-    const limit = clock.now() + milliseconds;
-    while (clock.stepTowards(limit));
-  }
-  return { ...clock, pass };
+  return { ...clock, pass: (milliseconds) => clock.pass(milliseconds, promisesSettled) };
 }
 
 export const numbered = (prefix, count) =>

@@ -2,7 +2,7 @@ import { FlatList, Text } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { FREE_LIMITS, LIMIT_MESSAGES } from '../../services/premium/limits';
-import { ListState } from '../SnippetsScreen/components/ListState';
+import { ListState } from '../savedText/ListState';
 import { ClipboardHeader } from './components/ClipboardHeader';
 import { ClipCard } from './components/ClipCard';
 import { useStyles } from './styles';

@@ -2,11 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { services } from '../../services';
 import { RETENTIONS } from '../../services/clips/retention';
 import { useClipList } from '../../services/hooks/useLists';
-import { usePremiumPrompt } from '../PremiumScreen/usePremiumPrompt';
+import { usePrompts } from '../savedText/usePrompts';
 
 const { clips, notices, settings, snippets } = services;
 
@@ -14,8 +13,7 @@ export function useClipboard() {
   const list = useClipList();
   const retention = useStore(settings.store, (state) => state.clipRetention);
   const premium = useStore(services.premium.store, (state) => state.premium);
-  const confirm = useConfirm();
-  const { report } = usePremiumPrompt();
+  const { report, confirmDeletion } = usePrompts();
 
   useFocusEffect(
     useCallback(() => {
@@ -23,18 +21,11 @@ export function useClipboard() {
     }, []),
   );
 
-  const confirmDeletion = (title, message) =>
-    confirm({ title, message, confirmLabel: 'Delete', destructive: true });
-
   async function setRetention(clipRetention) {
     const { label } = RETENTIONS[clipRetention];
-    const loses = await clips.wouldExpire(clipRetention);
-    if (
-      loses &&
-      !(await confirmDeletion('Delete older copies?', `Unpinned copies older than ${label} go now.`))
-    ) {
+    const warning = `Unpinned copies older than ${label} are deleted now.`;
+    if ((await clips.wouldExpire(clipRetention)) && !(await confirmDeletion('Delete older copies?', warning)))
       return;
-    }
     await settings.update({ clipRetention });
     await clips.purge();
   }

@@ -1,4 +1,4 @@
-import { RADIUS, SPACE } from '../../constants/layout';
+import { SPACE } from '../../constants/layout';
 import { TYPE } from '../../constants/typography';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 
@@ -8,15 +8,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   title: { ...TYPE.button, color: colors.text },
   detail: { ...TYPE.detail, color: colors.muted },
   price: { ...TYPE.title, color: colors.text },
-  message: {
-    ...TYPE.chip,
-    padding: SPACE.md,
-    borderRadius: RADIUS.sm,
-    borderWidth: 1,
-    borderColor: colors.text,
-    textAlign: 'center',
-    color: colors.text,
-  },
+  message: { ...TYPE.button, flex: 1, color: colors.text },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   action: { flexGrow: 1 },
 }));

@@ -5,12 +5,6 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 
 export const ROW_HEIGHT = 72;
 
-const sheetTop = (colors) => ({
-  borderTopLeftRadius: RADIUS.lg,
-  borderTopRightRadius: RADIUS.lg,
-  backgroundColor: colors.surface,
-});
-
 export const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   tabs: { paddingTop: SPACE.sm },
@@ -29,8 +23,12 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   detail: { ...TYPE.detail, color: colors.muted },
   note: { ...TYPE.detail, padding: SPACE.sm, textAlign: 'center', color: colors.muted },
   scrim: { backgroundColor: colors.scrim },
-  sheet: { ...sheetTop(colors), borderRadius: 0 },
-  sheetTop: sheetTop(colors),
+  sheet: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    backgroundColor: colors.surface,
+  },
   sheetHeader: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',

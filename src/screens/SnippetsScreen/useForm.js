@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { check } from '../../services/snippets/rules';
-import { usePremiumPrompt } from '../PremiumScreen/usePremiumPrompt';
+import { usePrompts } from '../savedText/usePrompts';
 
 /** A draft, checked by the service's own schema. A save that fails says why and keeps the draft. */
 export function useForm({ initial, schema, store, onSaved }) {
   const [draft, setDraft] = useState(initial);
   const [errors, setErrors] = useState({});
   const [saving, setSaving] = useState(false);
-  const { report } = usePremiumPrompt();
+  const { report } = usePrompts();
 
   function set(name, value) {
     const next = { ...draft, [name]: value };

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { services } from '../../services';
 import { useCategories, useSnippetList } from '../../services/hooks/useLists';
 import { LIMIT_MESSAGES } from '../../services/premium/limits';
 import { ALL_TAB, describeTabs } from '../../services/snippets/tabs';
-import { usePremiumPrompt } from '../PremiumScreen/usePremiumPrompt';
+import { usePrompts } from '../savedText/usePrompts';
 
 const { snippets } = services;
 
@@ -17,15 +16,12 @@ export function useSnippets() {
   const { tabs, tab, category } = describeTabs(categories, chosen);
   const list = useSnippetList({ categoryId: category?.id });
   const premium = useStore(services.premium.store, (state) => state.premium);
-  const confirm = useConfirm();
-  const { prompt, report } = usePremiumPrompt();
+  const { offerPremium, report, confirmDeletion } = usePrompts();
 
   const closeEditor = () => setEditing({});
-  const confirmDeletion = (title, message) =>
-    confirm({ title, message, confirmLabel: 'Delete', destructive: true });
 
   async function addSnippet(body) {
-    if (!(await snippets.hasRoom())) return prompt(LIMIT_MESSAGES.snippets);
+    if (!(await snippets.hasRoom())) return offerPremium(LIMIT_MESSAGES.snippets);
     return setEditing({ snippet: { title: '', body, categoryId: category?.id ?? null, editable: true } });
   }
 

@@ -72,8 +72,7 @@ test('a store that never answers is unavailable, keeps the entitlement and opens
   const { billing, clock, services, shop } = await setUp({ price: never, query: never, buy: jest.fn() });
   await services.premium.setPremium(true);
   const answers = Promise.all([billing.buyPremium(), billing.restore()]);
-  await settle();
-  clock.pass(STORE_TIMEOUT_MS);
+  await clock.pass(STORE_TIMEOUT_MS);
   expect(await answers).toEqual(['unavailable', 'unavailable']);
   expect(billing.isPremium()).toBe(true);
   expect(shop.buy).not.toHaveBeenCalled();
@@ -83,8 +82,7 @@ test('the payment sheet may stay open for as long as the user needs', async () =
   let pay;
   const { billing, clock } = await setUp({ buy: () => new Promise((resolve) => (pay = resolve)) });
   const buying = billing.buyPremium();
-  await settle();
-  clock.pass(100 * STORE_TIMEOUT_MS);
+  await clock.pass(100 * STORE_TIMEOUT_MS);
   pay({ status: 'purchased', token: 't' });
   expect(await buying).toBe('purchased');
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { collectNotices, createTestServices, createTestStorage } from '../../../test/createTestServices';
 import {
@@ -129,12 +129,12 @@ describe('retention', () => {
     await copy(services, 'pinned', 'loose');
     await pin(services, 'pinned');
 
-    clock.pass(hours * HOUR);
+    await clock.pass(hours * HOUR);
     expect(await services.clips.wouldExpire(clipRetention)).toBe(false);
     await services.clips.purge();
     expect(await clipPreviews(services)).toEqual(['pinned', 'loose']);
 
-    clock.pass(1);
+    await clock.pass(1);
     expect(await services.clips.wouldExpire(clipRetention)).toBe(true);
     await services.clips.purge();
     expect(await clipPreviews(services)).toEqual(['pinned']);
@@ -145,7 +145,7 @@ describe('retention', () => {
     const clock = createMondayClock();
     const services = await createTestServices({ clock, settings: { clipRetention: 'forever' } });
     await copy(services, 'old');
-    clock.pass(100000 * HOUR);
+    await clock.pass(100000 * HOUR);
     await services.clips.purge();
     expect(await clipPreviews(services)).toEqual(['old']);
   });
@@ -170,7 +170,7 @@ describe('deleting', () => {
 
     for (const [index, number] of numbers.entries()) {
       await copy(services, marker(index) + '.'.repeat(number % (number % 3 ? 30 : 300)));
-      clock.pass(HOUR / 120);
+      await clock.pass(HOUR / 120);
     }
     await services.clips.purge();
     const entries = await services.clips.list();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { addSnippets, copy, createMondayClock, numbered, snippetBodies } from '../../../test/savedText';
@@ -10,7 +10,7 @@ describe('saving', () => {
     const services = await createTestServices({ clock });
     const createdAt = clock.now();
     const [id] = await addSnippets(services, ['one', 'two']);
-    clock.pass(1000);
+    await clock.pass(1000);
     await services.snippets.save({ id, title: ' Home ', body: "  1 O'Neil St;\n--" });
     expect(await services.snippets.list()).toMatchObject([
       { body: 'two' },

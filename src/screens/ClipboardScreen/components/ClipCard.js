@@ -24,7 +24,7 @@ export function ClipCard({ clip, togglePin, saveAsSnippet, remove }) {
           onPress={() => togglePin(clip)}
         />
         <IconButton
-          icon="bookmark-outline"
+          icon="chatbox-ellipses-outline"
           label={`Save as snippet: ${preview}`}
           onPress={() => saveAsSnippet(clip)}
         />

@@ -2,6 +2,8 @@ import { Text, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { GlassCard } from '../../../components/GlassCard';
+import { Icon } from '../../../components/Icon';
+import { useTheme } from '../../../contexts/ThemeContext';
 import { STATES } from '../constants';
 import { useStyles } from '../styles';
 import { usePurchase } from '../usePurchase';
@@ -9,12 +11,19 @@ import { Point } from './Point';
 
 export function PurchaseCard() {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { state, price, busy, message, buy, restore } = usePurchase();
   const forSale = state === 'free';
 
   return (
     <GlassCard>
       <Point {...STATES[state]}>{forSale && price ? <Text style={styles.price}>{price}</Text> : null}</Point>
+      {message ? (
+        <View style={styles.line} role="alert" aria-live="polite">
+          <Icon name="information-circle" color={colors.text} />
+          <Text style={styles.message}>{message}</Text>
+        </View>
+      ) : null}
       <View style={styles.actions}>
         {forSale && (
           <Button
@@ -34,11 +43,6 @@ export function PurchaseCard() {
           onPress={restore}
         />
       </View>
-      {message ? (
-        <Text style={styles.message} role="alert" aria-live="polite">
-          {message}
-        </Text>
-      ) : null}
     </GlassCard>
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
@@ -47,11 +47,14 @@ export function BodyField({ ref, value, readOnly, onChangeText, ...props }) {
         {...props}
       />
       {!readOnly && (
-        <ChipRow wrap label="Placeholders, filled in when the snippet is inserted">
-          {PLACEHOLDERS.map((placeholder) => (
-            <Chip key={placeholder} label={placeholder} onPress={() => insert(placeholder)} />
-          ))}
-        </ChipRow>
+        <>
+          <ChipRow wrap label="Placeholders">
+            {PLACEHOLDERS.map((placeholder) => (
+              <Chip key={placeholder} label={placeholder} onPress={() => insert(placeholder)} />
+            ))}
+          </ChipRow>
+          <Text style={styles.detail}>These are filled in when you insert the snippet.</Text>
+        </>
       )}
     </View>
   );

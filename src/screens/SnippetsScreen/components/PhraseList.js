@@ -10,7 +10,7 @@ export function PhraseList({ onCopy }) {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.list}>
-      <Text style={styles.note}>These are ready on the keyboard. Copy one to make it your own.</Text>
+      <Text style={styles.note}>Ready on the keyboard. Copy one to edit it.</Text>
       <Group>
         {QUICK_PHRASES.map((phrase) => (
           <Row key={phrase} title={phrase}>

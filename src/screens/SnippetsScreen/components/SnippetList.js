@@ -6,8 +6,8 @@ import { ReorderableList } from '../../../components/ReorderableList';
 import { SIZE } from '../../../constants/layout';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { previewOf } from '../../../services/characters';
+import { ListState } from '../../savedText/ListState';
 import { ROW_HEIGHT, useStyles } from '../styles';
-import { ListState } from './ListState';
 
 const nameOf = ({ title, body }) => title || previewOf(body);
 
@@ -56,9 +56,9 @@ export function SnippetList({ list, category, onOpen, onReorder }) {
         <ListState
           list={list}
           name="your snippets"
-          icon="bookmark-outline"
+          icon="chatbox-ellipses-outline"
           title={category ? 'Nothing in this category' : 'No snippets yet'}
-          message="Tap + to save text that you type often. The keyboard then inserts it with one tap."
+          message="Tap + to save text that you type often, and insert it from the keyboard."
         />
       }
     />

@@ -1,6 +1,6 @@
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { describeFailure } from '../../../services/database/failures';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { describeFailure } from '../../services/database/failures';
 
 /** Stands in for the rows of a paged list: its failure, or the given empty state once it has loaded. */
 export function ListState({ list: { items, error, reload }, name, ...empty }) {

@@ -3,21 +3,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { services } from '../../services';
 
-/** `prompt(message)` offers Premium. `report(result)` shows why a change to snippets was refused, if it was. */
-export function usePremiumPrompt() {
+/** The questions and refusals that snippets and clips share. */
+export function usePrompts() {
   const navigation = useNavigation();
   const confirm = useConfirm();
 
-  async function prompt(message) {
+  async function offerPremium(message) {
     const question = { title: 'Go Premium', message, confirmLabel: 'See Premium', cancelLabel: 'Not now' };
     if (await confirm(question)) navigation.navigate('Premium');
   }
 
+  /** Shows why a change to snippets was refused, if it was, and returns whether it was made. */
   function report({ ok, reason, message }) {
-    if (reason === 'premium') prompt(message);
+    if (reason === 'premium') offerPremium(message);
     else if (!ok) services.notices.post(message);
     return ok;
   }
 
-  return { prompt, report };
+  const confirmDeletion = (title, message) =>
+    confirm({ title, message, confirmLabel: 'Delete', destructive: true });
+
+  return { offerPremium, report, confirmDeletion };
 }
