@@ -96,3 +96,20 @@ test('lifting the finger that held a suggestion does not answer the question', a
   await expect(keys.suggestions).toHaveText(before);
   await expect(app.testField).toHaveValue('Good mor');
 });
+
+test('a quick tap stays a tap when the page stalls before it hears the finger lift', async ({
+  page,
+  app,
+  keys,
+}) => {
+  await app.open({ path: 'settings' });
+  await app.focus();
+  const point = await keys.centreOf('T');
+
+  // The lift is heard only after the long press has come due, and says that it happened 60 ms after the landing.
+  const landed = Date.now();
+  await keys.touch('touchStart', [point], landed);
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 600)));
+  await keys.touch('touchEnd', [], landed + 60);
+  await expect(app.testField).toHaveValue('T');
+});

@@ -20,9 +20,9 @@ export function createKeys(page, root) {
     );
 
   /** Sends one raw touch event. A `touchEnd` lists the fingers to lift. */
-  async function touch(type, touchPoints) {
+  async function touch(type, touchPoints, time = Date.now()) {
     session ??= page.context().newCDPSession(page);
-    await (await session).send('Input.dispatchTouchEvent', { type, touchPoints });
+    await (await session).send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: time / 1000 });
   }
 
   // Both events are sent at once, so that a busy machine cannot stretch a tap into a long press.

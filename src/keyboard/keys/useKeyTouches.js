@@ -21,8 +21,8 @@ export function useKeyTouches({ keyboard, geometry, accepts }) {
   const box = useRef({ left: 0, top: 0, width: geometry.width });
 
   function eachFinger({ nativeEvent }, handle) {
-    for (const { identifier, pageX, pageY } of nativeEvent.changedTouches) {
-      handle(identifier, ...toKeySpace(geometry, box.current, pageX, pageY));
+    for (const { identifier, pageX, pageY, timestamp } of nativeEvent.changedTouches) {
+      handle(identifier, ...toKeySpace(geometry, box.current, pageX, pageY), timestamp);
     }
   }
 
@@ -32,7 +32,7 @@ export function useKeyTouches({ keyboard, geometry, accepts }) {
     onTouchStart(event) {
       // Fabric measures synchronously.
       view.current.measure((_x, _y, width, _height, left, top) => (box.current = { left, top, width }));
-      eachFinger(event, (id, x, y) => accepts(x, y) && fingers.down(id, x, y));
+      eachFinger(event, (id, x, y, time) => accepts(x, y) && fingers.down(id, x, y, time));
     },
     onTouchMove: (event) => eachFinger(event, fingers.move),
     onTouchEnd: (event) => eachFinger(event, fingers.up),

@@ -8,16 +8,20 @@ export const KEY_PAD_PROPS = { onContextMenu: (event) => event.preventDefault() 
 export function useKeyTouches({ keyboard, geometry, accepts }) {
   const fingers = useFingers(keyboard);
 
-  function locate({ currentTarget, pointerId, clientX, clientY }) {
-    return [pointerId, ...toKeySpace(geometry, currentTarget.getBoundingClientRect(), clientX, clientY)];
+  function locate({ currentTarget, pointerId, clientX, clientY, timeStamp }) {
+    return [
+      pointerId,
+      ...toKeySpace(geometry, currentTarget.getBoundingClientRect(), clientX, clientY),
+      timeStamp,
+    ];
   }
 
   return {
     onPointerDown(event) {
-      const [id, x, y] = locate(event);
+      const [id, x, y, time] = locate(event);
       if (event.button !== 0 || !accepts(x, y)) return;
       event.currentTarget.setPointerCapture(id);
-      fingers.down(id, x, y);
+      fingers.down(id, x, y, time);
     },
     onPointerMove: (event) => fingers.move(...locate(event)),
     onPointerUp: (event) => fingers.up(...locate(event)),
