@@ -16,4 +16,4 @@ export const SHELVES = [
   { id: 'patterns', name: 'Patterns', holds: (skin) => isPlain(skin) && skin.background.type === 'pattern' },
 ];
 
-export const GRID = { margin: SPACE.lg, gap: SPACE.md, minCardWidth: 170 };
+export const GRID = { margin: SPACE.lg, gap: SPACE.md, minCardWidth: 160 };

@@ -7,6 +7,7 @@ import { Covered } from '../../components/Covered';
 import { FloatingButton } from '../../components/FloatingButton';
 import { TestField } from '../../components/TestField';
 import { useBox } from '../../hooks/useBox';
+import { useKeyboardOpen } from '../../navigation/AppWindow';
 import { useSkinActions } from '../SkinEditorScreen/useSkinActions';
 import { DraftReminder } from './components/DraftReminder';
 import { MySkinsEmpty, MySkinsFooter } from './components/MySkins';
@@ -19,6 +20,7 @@ import { useGallery } from './useGallery';
 export default function GalleryScreen({ navigation, route }) {
   const styles = useStyles();
   const [box, onLayout] = useBox();
+  const keyboardOpen = useKeyboardOpen();
   const gallery = useGallery(navigation, route.params);
   const actions = useSkinActions(navigation);
   const { shelf, previewed } = gallery;
@@ -66,7 +68,7 @@ export default function GalleryScreen({ navigation, route }) {
             }
           />
         )}
-        <FloatingButton label="New skin" onPress={() => actions.startFrom()} />
+        {!keyboardOpen && <FloatingButton label="New skin" onPress={() => actions.startFrom()} />}
       </Covered>
       {previewed && box && (
         <SkinPreview

@@ -9,7 +9,7 @@ export const useStyles = createThemedStyles(({ colors, shadow }) => ({
   fill: { flex: 1 },
   field: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
   wideTop: { flexDirection: 'row', alignItems: 'center' },
-  wideField: { width: '36%', paddingLeft: SPACE.lg, marginRight: SPACE.xs },
+  wideField: { width: '36%', paddingLeft: SPACE.lg, marginRight: SPACE.sm },
   shelves: { paddingVertical: 6 },
 
   grid: {
@@ -56,7 +56,7 @@ export const useStyles = createThemedStyles(({ colors, shadow }) => ({
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
     backgroundColor: colors.background,
-    boxShadow: shadow.raised,
+    boxShadow: `0 0 0 1px ${colors.hairline}, ${shadow.raised}`,
   },
   wideSheet: {
     maxHeight: '100%',

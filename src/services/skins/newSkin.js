@@ -3,7 +3,7 @@ import { asCustom } from '../../skins/files/format';
 import { MAX_NAME_LENGTH } from '../../skins/schema';
 
 export const BLANK_SKIN = {
-  ...STANDARD,
+  ...asCustom(STANDARD),
   name: 'My skin',
   background: { type: 'gradient', value: '135,#ffb199,#b98cf2', localUri: null },
   opacity: 70,
@@ -25,6 +25,6 @@ export function unusedName(name, taken) {
 export const skinFrom = (source, { id, now, takenNames }) => ({
   ...asCustom(source),
   id,
-  name: unusedName(source.name, takenNames),
+  name: unusedName(source.builtIn ? `My ${source.name}` : source.name, takenNames),
   createdAt: new Date(now).toISOString(),
 });

@@ -46,7 +46,7 @@ export async function listZip(source) {
     const nameLength = header.getUint16(28, true);
     at += DIRECTORY_ENTRY.size;
     entries.push({
-      name: strFromU8(await source.read(at, nameLength), true).replaceAll('\\', '/'),
+      name: strFromU8(await source.read(at, nameLength), true).replace(/\\/g, '/'),
       encrypted: Boolean(header.getUint16(8, true) & 1),
       method: header.getUint16(10, true),
       crc: header.getUint32(16, true),

@@ -28,11 +28,12 @@ export const SkinCard = memo(function SkinCard({ skin, width, worn, locked, onOp
         <Text style={styles.cardName} numberOfLines={1}>
           {skin.name}
         </Text>
+        {skin.background.type === 'video' && <Icon name="videocam" size={18} color={colors.muted} />}
         {skin.missing ? <Icon name="warning" size={18} color={colors.danger} /> : null}
         {worn && <Icon name="checkmark-circle" size={22} color={colors.accent} />}
         {locked && (
           <View style={styles.lock}>
-            <Icon name="lock-closed" size={12} color={colors.muted} />
+            <Icon name="lock-closed" size={12} color={colors.text} />
           </View>
         )}
       </View>
