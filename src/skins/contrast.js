@@ -6,8 +6,10 @@ extend([a11y]);
 export const BLACK = '#000000';
 export const WHITE = '#ffffff';
 
-// A little over WCAG's 4.5, to cover dithering and the colours between two samples.
+// A little over WCAG's 4.5. On any one colour, black or white reaches this.
 const ENOUGH = 4.55;
+// Where colours mix, this also covers rounding, dithering and the colours between two samples.
+const ENOUGH_ON_MIXES = 4.75;
 // A tinted or faded ink must clear the bar with room to spare, or the plain one is used.
 const COMFORTABLE = 5.4;
 
@@ -50,7 +52,8 @@ const worstContrast = (ink, behind) => Math.min(...behind.map((color) => contras
 
 /** An ink that reads on every colour that may lie behind it, tinted after `hue`; null if there is none. */
 export function inkOn(behind, hue = behind[0]) {
-  const plain = [WHITE, BLACK].find((ink) => worstContrast(ink, behind) >= ENOUGH);
+  const enough = behind.length === 1 ? ENOUGH : ENOUGH_ON_MIXES;
+  const plain = [WHITE, BLACK].find((ink) => worstContrast(ink, behind) >= enough);
   if (!plain) return null;
   const tinted = plain === WHITE ? pale(hue) : deep(hue);
   return worstContrast(tinted, behind) >= COMFORTABLE ? tinted : plain;

@@ -73,6 +73,16 @@ function functionColor({ keyColor, accentColor }, ground) {
   return recessed ? darker(ground.color, 0.075) : blend(keyColor, ground.color, 0.5);
 }
 
+/** An accent just too light for white lettering is deepened a little, which looks better than black on it. */
+function actionColor(accent) {
+  if (contrast(accent, WHITE) < 3.5) return accent;
+  return blend(
+    accent,
+    BLACK,
+    leastBlend(accent, BLACK, (color) => !isLight(color)),
+  );
+}
+
 function restingFaces(skin, ground, glass) {
   const { keyStyle, keyColor, opacity } = skin;
   const hue = blend(ground.color, keyColor, 0.4);
@@ -118,7 +128,7 @@ export function schemeFor(skin) {
   const held = isLight(base)
     ? darker(blend(base, ground.color, isLight(ground.color) ? 0.7 : 0.1), 0.13)
     : lighter(base, 0.18);
-  const action = opaqueFace(skin.accentColor);
+  const action = opaqueFace(actionColor(skin.accentColor));
   return {
     ground,
     glass,
@@ -127,7 +137,7 @@ export function schemeFor(skin) {
       ...resting,
       action,
       pressed: skin.keyStyle === 'rgb' ? action : opaqueFace(held),
-      pressedAction: opaqueFace(blend(skin.accentColor, isLight(action.ink) ? BLACK : WHITE, 0.24)),
+      pressedAction: opaqueFace(blend(action.fill, isLight(action.ink) ? BLACK : WHITE, 0.24)),
       raised: opaqueFace(raised, ground.color),
     },
     base,

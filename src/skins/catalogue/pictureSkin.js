@@ -53,7 +53,7 @@ const STYLES = {
 };
 
 // The share of the key colour in the glass. Switching to Clear keys needs no other change.
-const GLASS_OPACITY = 40;
+const GLASS_OPACITY = 32;
 
 // By the id, not the position, so that a skin keeps its style when pictures are added.
 const hash = (text) => [...text].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 0);

@@ -6,16 +6,15 @@ import { Sketch } from './Sketch';
 import { useOutfit } from './useOutfit';
 import { useStillImage } from './useStillImage';
 
-const GEOMETRY = keysOnly(sampleGeometry(360));
+const GEOMETRY = keysOnly(sampleGeometry(400));
 
-/** A thumbnail's width over its height. */
-export const THUMBNAIL_ASPECT = GEOMETRY.width / GEOMETRY.height;
+const ASPECT = GEOMETRY.width / GEOMETRY.height;
 
 /** The keyboard in small, still. Any number may be on screen. */
 export const SkinThumbnail = memo(function SkinThumbnail({ skin, night, width }) {
   const outfit = useOutfit(skin, night);
   const image = useStillImage(outfit.background, { thumbnail: true });
-  const height = width / THUMBNAIL_ASPECT;
+  const height = width / ASPECT;
   const paint = useCallback(
     (pen) => pen.at({ scale: width / GEOMETRY.width }, () => paintStill(pen, outfit, GEOMETRY, { image })),
     [outfit, image, width],

@@ -2,7 +2,7 @@ import { boxOf, rasterize } from './pen';
 import { FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 /** The blur's sigma in dp. Nothing finer survives it, so glass is made at a fraction of the size. */
-export const BLUR = 9;
+export const BLUR = 7.5;
 const DP_A_PIXEL = 4;
 
 // Tints the blurred scene, then eases its luminance into the range that the ink was chosen for. Colours well

@@ -26,11 +26,10 @@ export function createKeyboardPictures(Skia) {
   const slots = {
     backdrop: createSlot(),
     board: createSlot(),
-    plain: createSlot(),
-    shifted: createSlot(),
+    off: createSlot(),
+    once: createSlot(),
     locked: createSlot(),
   };
-  const legendSlots = { off: slots.plain, once: slots.shifted, locked: slots.locked };
 
   /** A new picture for the caller to release. */
   function compose({ outfit, image, moving, geometry, shift, showKeys, fontsVersion }) {
@@ -45,7 +44,7 @@ export function createKeyboardPictures(Skia) {
       canvas.drawPicture(board);
       if (!showKeys) return;
       const recordLegends = () => record(Skia, (pen) => paintLegends(pen, outfit, geometry, shift));
-      canvas.drawPicture(legendSlots[shift].get([outfit, geometry, fontsVersion], recordLegends));
+      canvas.drawPicture(slots[shift].get([outfit, geometry, fontsVersion], recordLegends));
     });
   }
 

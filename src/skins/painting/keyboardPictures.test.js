@@ -89,6 +89,6 @@ test('memory stays flat over many skins, layouts and presses', async () => {
   const before = freeBytes(CanvasKit);
   await wearEverySkin();
   await wearEverySkin();
-  // Skia's own caches shift a little. Forgetting only the paragraphs would lose over 30 MB.
+  // Skia's own caches shift a little.
   expect(before - freeBytes(CanvasKit)).toBeLessThan(200e3);
 });

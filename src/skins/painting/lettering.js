@@ -17,12 +17,15 @@ function setParagraph(pen, { builder }, text, { families }, paint) {
 
 /** A combining mark needs something to sit on, and the zero-width non-joiner needs a sign. */
 export function visibleForm(text) {
-  if (text === '\u200c') return '⁞';
+  if (text === '\u200c') return '¦';
   return /^\p{M}/u.test(text) ? `◌${text}` : text;
 }
 
-/** How far an outline reaches beyond letters of that size. */
-const outlineReach = (size) => Math.min(1.6, 0.75 + size * 0.035);
+/** The strokes that outline letters of that size. A wide one leaves a hole in a tiny counter, which a thin one fills. */
+function outlineStrokes(size) {
+  const stroke = Math.min(3.2, 1.6 + size * 0.065);
+  return size < 12 ? [stroke, stroke / 2] : [stroke];
+}
 
 /** Draws text centred on (x, y), shrunk to fit `width`. Draws nothing until there is a font for its script. */
 export function paintText(pen, { fonts, fontId }, typed, { x, y, size, width }, { ink, outline }) {
@@ -38,9 +41,12 @@ export function paintText(pen, { fonts, fontId }, typed, { x, y, size, width }, 
   const fitted = (scale * SET_SIZE) / face.scale;
   const baseline = y + fitted * BASELINE - scale * SET_SIZE * face.lift;
   pen.at({ x: x - (inkWidth * scale) / 2, y: baseline - line.baseline * scale, scale }, () => {
-    if (outline) {
-      const stroke = (2 * outlineReach(fitted)) / scale;
-      setParagraph(pen, fonts, text, face, { color: outline, stroke }).paint(pen.canvas, 0, 0);
+    for (const stroke of outline ? outlineStrokes(fitted) : []) {
+      setParagraph(pen, fonts, text, face, { color: outline, stroke: stroke / scale }).paint(
+        pen.canvas,
+        0,
+        0,
+      );
     }
     letters.paint(pen.canvas, 0, 0);
   });

@@ -21,17 +21,16 @@ export function paintStill(
   if (legends) paintLegends(pen, outfit, geometry, shift);
 }
 
-const THUMBNAIL_MARGIN = 7;
+const THUMBNAIL_MARGIN = 12;
 
-/** The geometry without its toolbar, which is empty in a thumbnail. */
+/** The geometry for a thumbnail: a margin round the keys, no hints, and bare background for a toolbar. */
 export function keysOnly({ keys, width }) {
-  const top = Math.min(...keys.map((key) => key.y)) - THUMBNAIL_MARGIN;
   const bottom = Math.max(...keys.map((key) => key.y + key.height)) + THUMBNAIL_MARGIN;
   const left = THUMBNAIL_MARGIN - Math.min(...keys.map((key) => key.x));
   return {
     width: width + 2 * left,
-    height: bottom - top,
+    height: bottom,
     toolbarHeight: 0,
-    keys: keys.map((key) => ({ ...key, x: key.x + left, y: key.y - top, hint: null })),
+    keys: keys.map((key) => ({ ...key, x: key.x + left, hint: null })),
   };
 }
