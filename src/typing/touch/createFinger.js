@@ -1,6 +1,7 @@
 import { keyAt, nearestIndex } from '../layouts/hitTest';
 import { placeChoices } from './choices';
 import { CHOICE_SLACK, SLIDE_START, SLIDE_STEP, flickDirection, hasLeftKey, startsSlide } from './gestures';
+import { startHoldTimer } from './holdTimer';
 import { startRepeat } from './repeat';
 
 export const LONG_PRESS_MS = 300;
@@ -29,8 +30,7 @@ export function createFinger(landing, { clock, keys, onTimer }) {
   }
 
   function after(delay, action) {
-    const timer = clock.setTimeout(() => onTimer(action), delay);
-    stopTimer = () => clock.clearTimeout(timer);
+    stopTimer = startHoldTimer(clock, delay, () => onTimer(action));
   }
 
   function openChoices(texts) {

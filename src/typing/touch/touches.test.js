@@ -138,6 +138,18 @@ describe('a long press', () => {
     expect([await heldFor(220), await heldFor(320)]).toEqual(['w‸', '2‸']);
   });
 
+  test.each([
+    ['a', 'oka‸'],
+    ['space', 'ok ‸'],
+    ['backspace', 'o‸'],
+  ])('is not made of a tap on %s whose lift waited behind a stall', async (name, text) => {
+    await withPhone({ field: { text: 'ok‸' }, steps: [down(name)] }, async (phone) => {
+      phone.clock.stall(800);
+      await phone.run({ wait: 10 }, up(name));
+      expect((await phone.result()).text).toBe(text);
+    });
+  });
+
   test('types a key without choices as a tap does', async () => {
     expect(await typed({ hold: 'm' })).toBe('m‸');
   });
