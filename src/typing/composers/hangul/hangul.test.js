@@ -13,6 +13,7 @@ test.each([
   ['ㄸ is never a final', 'ㅇㅣㄸㅏ', '이따'],
   ['vowels combine', 'ㄱㅗㅐㄴㅊㅏㄴㅎㅇㅏ', '괜찮아'],
   ['lone consonants and vowels stay apart', 'ㅋㅋㄱㅅ ㅠㅠ', 'ㅋㅋㄱㅅ ㅠㅠ'],
+  ['a lone double vowel takes no final', 'ㅜㅓㅂㅏ', 'ㅝ바'],
   ['digits and punctuation close a syllable', 'ㄱㅏ3ㄴ,ㅏ', '가3ㄴ,ㅏ'],
 ])('%s', async (_, keys, text) => {
   expect(await textAfter(keys)).toBe(`${text}‸`);
@@ -46,5 +47,15 @@ test('any run of syllables comes back from its keys', () => {
       expect(await textAfter(disassemble(text))).toBe(`${text}‸`);
     }),
     { seed: 8, numRuns: 100 },
+  );
+});
+
+test('any run of keys, syllable or not, keeps every jamo in order', () => {
+  const jamo = fc.constantFrom(...'ㄱㄴㄹㅂㅅㅆㄸㅇㅎㅏㅐㅓㅔㅗㅜㅡㅣㅠ');
+  return fc.assert(
+    fc.asyncProperty(fc.string({ unit: jamo, maxLength: 40, size: 'max' }), async (keys) => {
+      expect(disassemble(await textAfter(keys))).toBe(`${keys}‸`);
+    }),
+    { seed: 8, numRuns: 300 },
   );
 });
