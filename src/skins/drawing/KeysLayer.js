@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { createKeyboardPictures } from '../painting/keyboardPictures';
-import { PictureView, showPicture } from './PictureView';
+import { PictureView, sendPicture } from './PictureView';
 import { useFontsVersion } from './fonts';
 import { useStillImage } from './useStillImage';
 
@@ -15,7 +15,7 @@ export function KeysLayer({ outfit, moving, geometry, shift, showKeys }) {
 
   useLayoutEffect(() => {
     const picture = pictures.compose({ outfit, image, moving, geometry, shift, showKeys, fontsVersion });
-    showPicture(view.current.nativeId, picture);
+    sendPicture(view.current.nativeId, picture);
   }, [pictures, outfit, image, moving, geometry, shift, showKeys, fontsVersion]);
   useEffect(() => pictures.release, [pictures]);
 

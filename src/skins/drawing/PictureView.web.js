@@ -10,6 +10,8 @@ export function showPicture(nativeId, picture) {
   else picture.dispose();
 }
 
+export const sendPicture = showPicture;
+
 function play(surface, picture) {
   const canvas = surface.getCanvas();
   canvas.clear(CanvasKit.TRANSPARENT);

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 
 import { RAINBOW_PERIOD, paintRainbow } from '../painting/caps';
 import { boxOf, record } from '../painting/pen';
-import { PictureView, showPicture } from './PictureView';
+import { PictureView, sendPicture } from './PictureView';
 
 const FLOW = {
   animationName: {
@@ -33,7 +33,7 @@ export function RainbowLayer({ geometry, playing }) {
   );
 
   useLayoutEffect(() => {
-    showPicture(
+    sendPicture(
       view.current.nativeId,
       record(Skia, (pen) => pen.at({ scale: 1 / ZOOM }, () => paintRainbow(pen, boxOf({ width, height })))),
     );

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { record } from '../painting/pen';
-import { PictureView, showPicture } from './PictureView';
+import { PictureView, sendPicture } from './PictureView';
 import { fonts } from './fonts';
 import { inTurn } from './inTurn';
 import { useFailure } from './useFailure';
@@ -18,7 +18,7 @@ export function Sketch({ width, height, color, paint }) {
     let cancel;
     function draw() {
       const picture = record(Skia, paint);
-      if (!fonts.isLoading()) return showPicture(view.current.nativeId, picture);
+      if (!fonts.isLoading()) return sendPicture(view.current.nativeId, picture);
       picture.dispose();
       cancel = fonts.store.subscribe(() => {
         cancel();

@@ -13,6 +13,7 @@ import { SkinCanvas } from './SkinCanvas';
 // Each view is known by its top: the press layer alone reaches into the headroom.
 jest.mock('./PictureView', () => ({
   showPicture: jest.fn((nativeId, picture) => picture.dispose()),
+  sendPicture: (...args) => require('./PictureView').showPicture(...args),
   PictureView: ({ ref, top }) => {
     require('react').useImperativeHandle(ref, () => ({ nativeId: top ? 'keys' : 'presses' }));
     return null;

@@ -1,13 +1,9 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { create } from 'zustand';
 
-/** Reanimated reads the setting once, at start, and a keyboard's process lives for days. */
-export function useMotionAllowed() {
-  const [reduced, setReduced] = useState(useReducedMotion());
-  useEffect(() => {
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
-    return () => subscription.remove();
-  }, []);
-  return !reduced;
-}
+/** False under reduced motion. Reanimated reads that setting only at start, and a keyboard lives for days. */
+export const useMotionAllowed = create(() => true);
+
+const follow = (reduced) => useMotionAllowed.setState(!reduced, true);
+AccessibilityInfo.isReduceMotionEnabled().then(follow);
+AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
