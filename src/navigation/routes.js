@@ -34,6 +34,13 @@ export const ROUTES = {
     tab: true,
     load: () => require('../screens/ClipboardScreen'),
   },
+  Kaomoji: {
+    title: 'Kaomoji favorites',
+    icon: 'heart',
+    path: 'kaomoji',
+    section: 1,
+    load: () => require('../screens/KaomojiScreen'),
+  },
   Languages: {
     title: 'Languages',
     icon: 'globe',

@@ -75,9 +75,7 @@ function Contents({ panel, onPanel, preview }) {
     <>
       <ToolButton icon="grid-outline" label="Show tools" onPress={() => callUp({ tools: true })} />
       {clip ? <ClipChip clip={clip} /> : <WordStrip onLongPress={askToForget} />}
-      {PANELS.emoji && (
-        <ToolButton icon="happy-outline" label={PANELS.emoji.title} onPress={() => onPanel('emoji')} />
-      )}
+      <ToolButton icon="happy-outline" label={PANELS.emoji.title} onPress={() => onPanel('emoji')} />
     </>
   );
 }
