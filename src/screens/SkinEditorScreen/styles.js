@@ -5,6 +5,7 @@ import { TILE_SIZE } from './constants';
 
 export const useStyles = createThemedStyles(({ colors, shadow }) => ({
   fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
   sideBySide: { flexDirection: 'row' },
   stage: CONTENT_COLUMN,
   sideStage: { flex: 1, justifyContent: 'center', borderRightWidth: 1, borderRightColor: colors.hairline },

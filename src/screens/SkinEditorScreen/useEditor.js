@@ -60,7 +60,7 @@ export function useEditor(navigation) {
   async function discard() {
     if (!(await actions.mayDropDraft())) return;
     await workshop.discard();
-    navigation.navigate('Gallery');
+    actions.showGallery();
   }
 
   return {

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { services } from '../../services';
@@ -7,13 +8,14 @@ import { MY_SKINS } from '../GalleryScreen/constants';
 const IMPORTED = {
   saved: (name) => `“${name}” was added to My skins.`,
   known: (name) => `“${name}” is already in My skins.`,
-  drafted: (name) => `Try “${name}” here. Saving it needs Premium.`,
+  drafted: (name) => `“${name}” is in the editor to try. Saving it needs Premium.`,
 };
 
 const currentDraft = () => workshop.draft.getState().draft;
 
 /** What the gallery and the editor both do to skins, with the questions that come first. */
 export function useSkinActions(navigation) {
+  const route = useRoute();
   const confirm = useConfirm();
   const [busy, setBusy] = useState(null);
 
@@ -32,7 +34,15 @@ export function useSkinActions(navigation) {
       destructive: true,
     });
 
-  const showMySkins = (previewId) => navigation.navigate('Gallery', { shelf: MY_SKINS, previewId });
+  function showGallery(params) {
+    // A long import may end after the user has gone elsewhere.
+    if (!navigation.isFocused()) return;
+    // Leaving first takes the editor out of the history, so that Back does not open it again.
+    if (route.name === 'SkinEditor' && navigation.canGoBack()) navigation.goBack();
+    navigation.navigate('Gallery', params);
+  }
+
+  const showMySkins = (previewId) => showGallery({ shelf: MY_SKINS, previewId });
 
   async function openEditor(start) {
     if (!(await mayDropDraft())) return;
@@ -50,8 +60,8 @@ export function useSkinActions(navigation) {
     if (!services.premium.store.getState().premium && !(await mayDropDraft())) return;
     const { skin, outcome } = (await whileBusy('import', workshop.importSkin)) ?? {};
     if (!outcome) return;
-    if (outcome === 'drafted') navigation.navigate('SkinEditor');
-    else showMySkins(skin.id);
+    if (outcome !== 'drafted') showMySkins(skin.id);
+    else if (navigation.isFocused()) navigation.navigate('SkinEditor');
     services.notices.post(IMPORTED[outcome](skin.name));
   }
 
@@ -69,6 +79,7 @@ export function useSkinActions(navigation) {
     busy,
     whileBusy,
     mayDropDraft,
+    showGallery,
     showMySkins,
     startFrom: (skin) => openEditor(() => workshop.startFrom(skin)),
     edit,

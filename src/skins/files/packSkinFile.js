@@ -1,4 +1,5 @@
-import { Zip, ZipPassThrough, strToU8 } from 'fflate';
+import { buf as crc32 } from 'crc-32';
+import { Zip, strToU8 } from 'fflate';
 import * as v from 'valibot';
 import { SkinSchema } from '../schema';
 import { base64Length, writeBase64 } from './base64';
@@ -50,15 +51,17 @@ function withVideo(manifest, video) {
       const flush = async () => {
         for (const piece of pieces.splice(0)) await write(piece);
       };
-      for (const [name, source] of entries) {
-        const entry = new ZipPassThrough(name);
+      for (const [filename, source] of entries) {
+        // In place of fflate's ZipPassThrough, whose checksum takes three times as long in Hermes.
+        const entry = { filename, compression: 0, size: source.size, crc: 0 };
         zip.add(entry);
         const append = (chunk) => {
-          entry.push(chunk);
+          entry.crc = crc32(chunk, entry.crc);
+          entry.ondata(null, chunk, false);
           return flush();
         };
         await eachChunk(source, append, SMALL_CHUNK);
-        entry.push(new Uint8Array(0), true);
+        entry.ondata(null, new Uint8Array(0), true);
       }
       zip.end();
       await flush();

@@ -1,6 +1,7 @@
 // fflate reads a zip either whole, which blocks, or by scanning for signatures, which also turn up inside
 // videos, and it checks no checksums. So the directory is read here and fflate inflates the entries.
-import { Inflate, ZipPassThrough, strFromU8 } from 'fflate';
+import { buf as crc32 } from 'crc-32';
+import { Inflate, strFromU8 } from 'fflate';
 import { MAX_FILE_BYTES, inMegabytes } from './format';
 import { CUT_SHORT, Refusal } from './Refusal';
 import { SMALL_CHUNK, eachChunk, sliceOf, sourceOf, viewOf } from './source';
@@ -9,11 +10,15 @@ const END = { signature: 0x06054b50, size: 22, maxComment: 0xffff };
 const DIRECTORY_ENTRY = { signature: 0x02014b50, size: 46 };
 const LOCAL_HEADER = { signature: 0x04034b50, size: 30 };
 const METHOD = { stored: 0, deflated: 8 };
+// What a field holds when its real value is in a Zip64 record.
+const IN_ZIP64 = 0xffffffff;
 const MAX_ENTRIES = 100;
 // Deflate expands up to a thousandfold, so this bounds the work of one step.
 const INFLATE_CHUNK = 4 * 1024;
 
 const damaged = () => new Refusal('The zip file is damaged. Download or export it again.');
+
+const zip64 = () => new Refusal('The zip file is in the Zip64 format. Zip the skin again as a plain zip.');
 
 export const isZip = async (source) => strFromU8(await source.read(0, 2), true) === 'PK';
 
@@ -38,6 +43,7 @@ async function findDirectory(source) {
 /** Lists a zip's entries without unpacking any. Their names are only ever compared, never opened. */
 export async function listZip(source) {
   const { count, start } = await findDirectory(source);
+  if (start === IN_ZIP64) throw zip64();
   if (count > MAX_ENTRIES) throw new Refusal(`This is not a skin file: the zip holds ${count} files.`);
 
   const entries = [];
@@ -57,6 +63,7 @@ export async function listZip(source) {
     at += nameLength + header.getUint16(30, true) + header.getUint16(32, true);
   }
 
+  if (entries.some(({ size }) => size === IN_ZIP64)) throw zip64();
   const unpacked = entries.reduce((sum, entry) => sum + entry.size, 0);
   if (unpacked > MAX_FILE_BYTES) {
     throw new Refusal(
@@ -87,11 +94,9 @@ async function inflate(packed, size) {
 }
 
 async function checksumOf(source) {
-  const counter = new ZipPassThrough('');
-  counter.ondata = () => {};
-  await eachChunk(source, (chunk) => counter.push(chunk), SMALL_CHUNK);
-  counter.push(new Uint8Array(0), true);
-  return counter.crc >>> 0;
+  let crc = 0;
+  await eachChunk(source, (chunk) => (crc = crc32(chunk, crc)), SMALL_CHUNK);
+  return crc >>> 0;
 }
 
 /** An entry's checked content, as a source. A stored entry stays where it is on disk. */

@@ -61,6 +61,7 @@ test.each([
   ],
   ['zips in zips in zips', zipSync({ a: zipSync({ b: VIDEO_FILE }) }), /holds none/],
   ['one changed bit in the video', flipped(VIDEO_FILE, 1200), /zip file is damaged/],
+  ['Zip64', misstating(VIDEO_FILE, 24, 0xffffffff), /Zip64/],
   ['a password', misstating(VIDEO_FILE, 8, 1), /has a password/],
   ['another compression', misstating(VIDEO_FILE, 8, 14 << 16), /unusual compression/],
   ['too much to unpack', misstating(DEFLATED_FILE, 24, MAX_FILE_BYTES), /unpacks to 50\.1 MB/],

@@ -56,7 +56,7 @@ export function Options({ editor }) {
   const keyboardOpen = useKeyboardOpen();
   const Section = CONTENT[editor.section];
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, editor.busy === 'import' && styles.untouchable]}>
       {!keyboardOpen && <SectionTabs value={editor.section} onChange={editor.setSection} />}
       <ScrollView
         key={`${editor.skin.id} ${editor.section}`}
