@@ -59,7 +59,9 @@ export function createKeyboard({ host, clock, services, feedback = () => {} }) {
   }
 
   function reconfigure(environment) {
+    const { composer } = session;
     session.configure(environment);
+    if (session.composer !== composer) typist.interrupt();
     resuggest();
   }
 

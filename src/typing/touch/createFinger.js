@@ -104,9 +104,12 @@ export function createFinger(landing, { clock, keys, onTimer }) {
   }
 
   /** Does now what lifting would do. A finger that still rests on its modifier goes on holding it. */
-  finger.complete = () => {
+  finger.complete = (time) => {
     if (finger.key === modifier) return;
-    const { mode, key, choices } = finger;
+    const { key, choices } = finger;
+    // The screen's own times outrank the timer's, which a busy thread can run before it hears of the lift.
+    const wasBrief = time - landing.time < LONG_PRESS_MS;
+    const mode = finger.mode === 'choosing' && wasBrief ? 'tap' : finger.mode;
     enterMode('spent');
     if (mode === 'tap') keys.tap(key, finger);
     if (mode === 'choosing') keys.tap(key, { choice: choices.items[choices.selected].text });
@@ -124,8 +127,8 @@ export function createFinger(landing, { clock, keys, onTimer }) {
     return true;
   };
 
-  finger.end = ({ cancelled }) => {
-    if (!cancelled) finger.complete();
+  finger.end = ({ cancelled, time }) => {
+    if (!cancelled) finger.complete(time);
     enterMode('spent');
     if (modifier) keys.release(modifier, { cancelled });
   };

@@ -20,12 +20,12 @@ export function createTouches({ clock, keys, onChange }) {
   }
 
   return {
-    down(id, x, y) {
+    down(id, x, y, time) {
       if (!keys.geometry()) return;
       // An identifier that lands twice had its lift lost on the way.
-      end(id, { cancelled: false });
-      fingers.forEach((finger) => finger.complete());
-      const finger = createFinger({ x, y }, { clock, keys, onTimer });
+      end(id, { cancelled: false, time });
+      fingers.forEach((finger) => finger.complete(time));
+      const finger = createFinger({ x, y, time }, { clock, keys, onTimer });
       fingers.set(id, finger);
       keys.feedback();
       onChange();
@@ -35,9 +35,9 @@ export function createTouches({ clock, keys, onChange }) {
       if (fingers.get(id)?.move(x, y)) onChange();
     },
 
-    up(id, x, y) {
+    up(id, x, y, time) {
       if (x !== undefined) fingers.get(id)?.move(x, y);
-      end(id, { cancelled: false });
+      end(id, { cancelled: false, time });
       onChange();
     },
 

@@ -150,6 +150,17 @@ describe('a long press', () => {
     });
   });
 
+  test('is judged by the times of the touches, however late they are heard of', async () => {
+    await withPhone({}, async (phone) => {
+      for (const heldFor of [90, 310]) {
+        phone.keyboard.touchDown(1, ...centre(phone, 't'), 5000);
+        await phone.wait(600);
+        phone.keyboard.touchUp(1, ...centre(phone, 't'), 5000 + heldFor);
+      }
+      expect((await phone.result()).text).toBe('t5‸');
+    });
+  });
+
   test('types a key without choices as a tap does', async () => {
     expect(await typed({ hold: 'm' })).toBe('m‸');
   });
@@ -230,6 +241,11 @@ describe('12 keys', () => {
 
   test('never replace a letter after the cursor has moved', async () => {
     expect(await twelve(key('def'), key('abc'), { cursor: 1 }, key('abc'))).toBe('da‸a');
+  });
+
+  test('start anew after a change of language', async () => {
+    const steps = [key('abc'), key('language', 2), key('abc')];
+    expect(await textAfter({ languages: ['en', 'de'], layouts: { en: '12key' } }, ...steps)).toBe('aa‸');
   });
 
   test('flick, and give a digit on a long press', async () => {
