@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Whether any keyboard is up, and how much of the window it covers: an edge-to-edge window is not resized. */
 export function useSoftKeyboard() {
-  const [metrics, setMetrics] = useState(() => Keyboard.metrics());
+  // Keyboard.metrics() outlives the Activity, so it may describe a keyboard that has long gone.
+  const [metrics, setMetrics] = useState(undefined);
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
