@@ -1,8 +1,11 @@
+import { Text } from 'react-native';
+import { useStore } from 'zustand';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { SliderRow } from '../../../components/SliderRow';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { playKeyFeedback } from '../../../keyboard/keyFeedback';
+import { services } from '../../../services';
 import { SOUNDS } from '../../../services/feedback/soundNames';
 import { FontSwatch, KeyShapeSwatch, PopupShapeSwatch } from '../../../skins/drawing/Swatches';
 import { FONTS, KEY_SHAPES, KEY_STYLES, POPUP_SHAPES, TAP_EFFECTS } from '../../../skins/options';
@@ -81,6 +84,8 @@ export function ColorsSection({ skin, change }) {
 }
 
 export function EffectsSection({ skin, change }) {
+  const styles = useStyles();
+  const muted = useStore(services.settings.store, ({ sound }) => sound === 0);
   function trySound(sound) {
     change({ sound });
     playKeyFeedback({ sound }, SOUND_SAMPLE);
@@ -102,6 +107,9 @@ export function EffectsSection({ skin, change }) {
         onSelect={(tapEffect) => change({ tapEffect })}
       />
       <Chips title="Key sound" options={SOUND_OPTIONS} value={skin.sound} onSelect={trySound} />
+      {muted && (
+        <Text style={[styles.inset, styles.note]}>Key sounds are off. Turn them on in Settings.</Text>
+      )}
     </>
   );
 }
