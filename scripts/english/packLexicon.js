@@ -1,4 +1,5 @@
-import { EDGE, FIRST_WORD_SHIFT, Flag, WORD_COUNT_MASK } from '../../src/typing/suggestions/english/format';
+import { EDGE, Flag } from '../../src/typing/suggestions/english/format';
+import { FIRST_WORD_SHIFT, WORD_COUNT_MASK } from '../../src/typing/suggestions/english/lexicon';
 import { letterAt } from '../../src/typing/suggestions/english/text';
 import { packNode } from '../../src/typing/suggestions/english/trie';
 

@@ -5,6 +5,7 @@ import { sampleGeometry } from '../../src/typing/layouts/sampleGeometry';
 import { createVocabulary } from '../../src/services/learnedWords/createVocabulary';
 import { fold, keysOf } from '../../src/typing/suggestions/english/text';
 import { createGaussian } from '../bench/support/sloppyTyping';
+import { readOwnLines } from './readLines';
 
 const { letterKeys } = letterGridOf(sampleGeometry(400));
 const POLICY = { suggest: true, correct: true, learn: false, personal: false };
@@ -38,7 +39,7 @@ function createTypist(bytes) {
   const composer = createEnglishComposer({
     field,
     dictionaries: { get: () => bytes },
-    learnedWords: { open: () => createVocabulary({}).vocabulary },
+    learnedWords: { open: () => ({ ...createVocabulary({}).vocabulary, loaded: Promise.resolve() }) },
     policy: () => POLICY,
     shift: () => 'off',
     letterKeys: () => letterKeys,
@@ -80,6 +81,10 @@ export function measureSentences(bytes, sentences, fingers) {
     falseCorrections: percent(count.spoiled, count.words),
   };
 }
+
+/** The project's own misspellings, as [typed, meant]. */
+export const readMisspellings = () =>
+  readOwnLines('tuning-misspellings.txt').flatMap((line) => line.split(' ').map((pair) => pair.split(':')));
 
 export function measureMisspellings(bytes, pairs, fingers) {
   const [hand, type] = [createHand(fingers), createTypist(bytes)];

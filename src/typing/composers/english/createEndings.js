@@ -6,7 +6,7 @@ const JOINS_ADDRESS = '.@/:_';
 
 /** Ends a word by correcting and learning it, and takes that back if the very next key says so. */
 export function createEndings({ field, trail, learner, suggester }) {
-  // The last keystroke, if it ended a word: { word, correction, separator, learned }.
+  // The last keystroke, if it ended a word: { word, correction, separator, lesson }.
   let ending = null;
   // The text up to the end of a word that the user got back with backspace.
   let restored = null;
@@ -16,15 +16,15 @@ export function createEndings({ field, trail, learner, suggester }) {
   const isInAddress = () => isFresh() && JOINS_ADDRESS.includes(ending.separator);
 
   function revert(suffix, otherwise) {
-    learner.unlearn(ending.learned);
+    learner.unlearn(ending.lesson);
     field.replace({ before: written().length, text: ending.word.typed + suffix, otherwise });
     ending = null;
   }
 
   function learnAsTyped(word) {
-    if (word.rest || field.selected) return [];
-    if (restored === word.before + word.typed) return learner.insist(word.text, word);
-    return trail.isEdited() ? learner.learn(word.text, word) : [];
+    if (word.rest || field.selected) return null;
+    if (restored === word.before + word.typed) return learner.learn(word.text, word, true);
+    return trail.isEdited() ? learner.learn(word.text, word) : null;
   }
 
   function continueWith(text) {
@@ -32,7 +32,7 @@ export function createEndings({ field, trail, learner, suggester }) {
       revert(ending.separator + text, text);
       return;
     }
-    if (isInAddress()) learner.unlearn(ending.learned);
+    if (isInAddress()) learner.unlearn(ending.lesson);
     field.commit(text);
     ending = null;
   }
@@ -47,11 +47,11 @@ export function createEndings({ field, trail, learner, suggester }) {
       const word = wordAtCursor(field);
       const correction =
         CORRECTS.includes(separator) && !field.selected ? suggester.correctionFor(word) : null;
-      const learned = correction ? learner.learn(correction, word) : learnAsTyped(word);
+      const lesson = correction ? learner.learn(correction, word) : learnAsTyped(word);
       if (correction)
         field.replace({ before: word.typed.length, text: correction + separator, otherwise: separator });
       else field.commit(separator);
-      ending = word.typed ? { word, correction, separator, learned } : null;
+      ending = word.typed ? { word, correction, separator, lesson } : null;
       restored = null;
       trail.clear();
     },
@@ -68,11 +68,11 @@ export function createEndings({ field, trail, learner, suggester }) {
     undo() {
       const undone = isFresh() ? ending : null;
       if (undone?.correction) {
-        learner.unlearn(undone.learned);
+        learner.unlearn(undone.lesson);
         field.erase(written().length, undone.word.typed);
         restored = undone.word.before + undone.word.typed;
       } else if (undone) {
-        learner.unlearn(undone.learned);
+        learner.unlearn(undone.lesson);
         trail.reopen();
       }
       ending = null;

@@ -1,41 +1,62 @@
-import { fold, hasInnerCapital, isUpperCase } from '../../suggestions/english/text';
+import { hasInnerCapital } from '../../suggestions/english/text';
 
 // One use may be a slip that nobody noticed. Two make the word the user's own.
 const USES_TO_PROVE = 2;
 
-/** Decides what is learned, and in which case. `spellingOf` gives the dictionary's form of a word, or null. */
+/**
+ * Decides what is learned, and in which case. `spellingOf` gives the dictionary's form of a word, if it has one.
+ * A lesson waits for `catchUp`, so that the keystroke's edit can leave first.
+ */
 export function createLearner({ vocabulary, policy, spellingOf }) {
-  // A capital that only starts a sentence, or comes from caps lock, is not part of the word.
-  function formToLearn(text, startsSentence) {
-    const known = spellingOf(text) ?? vocabulary.variants(text)[0]?.word;
-    if (known) return known;
-    return startsSentence && !hasInnerCapital(text) && !isUpperCase(text) ? text.toLowerCase() : text;
-  }
+  let waiting = null;
 
-  const usesOf = (text) => vocabulary.variants(fold(text)).reduce((sum, entry) => sum + entry.count, 0);
+  // A capital that only starts a sentence is not part of the word.
+  const asWritten = (text, startsSentence) =>
+    startsSentence && !hasInnerCapital(text) ? text.toLowerCase() : text;
 
-  /** Learns each word of `text`, and returns the forms learned. */
-  function learn(text, { isProse, hasKnownStart, startsSentence }) {
-    if (!policy().learn || !isProse || !hasKnownStart) return [];
-    const forms = text
+  function formsOf({ text, startsSentence, isInsisted }) {
+    if (isInsisted) {
+      const form = asWritten(text, startsSentence);
+      return Array(Math.max(1, USES_TO_PROVE - (vocabulary.find(form)?.count ?? 0))).fill(form);
+    }
+    return text
       .split(' ')
       .map((word) => word.replace(/'+$/, ''))
       .filter((word) => word && !/\d/.test(word))
-      .map((word) => formToLearn(word, startsSentence));
-    forms.forEach((form) => vocabulary.learn(form));
-    return forms;
+      .map(
+        (word) => spellingOf(word) ?? vocabulary.variants(word)[0]?.word ?? asWritten(word, startsSentence),
+      );
+  }
+
+  function catchUp() {
+    if (!waiting) return;
+    waiting.forms = formsOf(waiting);
+    waiting.forms.forEach((form) => vocabulary.learn(form));
+    waiting = null;
   }
 
   return {
-    learn,
-    unlearn: (forms) => forms.forEach((form) => vocabulary.unlearn(form)),
+    catchUp,
 
-    /** Learns a word that the user kept against a correction, so that it is not corrected again. */
-    insist(text, word) {
-      const forms = learn(text, word);
-      return usesOf(text) < USES_TO_PROVE ? forms.concat(learn(text, word)) : forms;
+    /**
+     * Learns `text` in the place of `word`, and returns the lesson for `unlearn`. A word that the user insisted on
+     * against a correction is not corrected again.
+     */
+    learn(text, { isProse, hasKnownStart, startsSentence }, isInsisted = false) {
+      catchUp();
+      if (policy().learn && isProse && hasKnownStart) waiting = { text, startsSentence, isInsisted };
+      return waiting;
     },
 
-    isOwnWord: (text) => vocabulary.isForgotten(text) || (usesOf(text) >= USES_TO_PROVE && !spellingOf(text)),
+    unlearn(lesson) {
+      catchUp();
+      lesson?.forms.forEach((form) => vocabulary.unlearn(form));
+    },
+
+    isOwnWord: (text) =>
+      vocabulary.isForgotten(text) ||
+      vocabulary
+        .variants(text)
+        .some(({ word, count }) => count >= USES_TO_PROVE && word !== spellingOf(text)),
   };
 }

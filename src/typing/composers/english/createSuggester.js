@@ -1,8 +1,8 @@
 import { personalWordsOf } from '../../suggestions/english/personalWords';
+import { STRIP_SIZE } from '../../suggestions/english/ranking';
 import { fold, hasInnerCapital } from '../../suggestions/english/text';
 import { matchCase } from './wordAtCursor';
 
-const STRIP_SIZE = 3;
 const NO_POINTS = [];
 const CORRECTABLE = /^[A-Za-z]+('[A-Za-z]+)?$/;
 
@@ -32,7 +32,7 @@ export function createSuggester({ context, dictionary, vocabulary, trail, learne
       forgotten: vocabulary.forgottenWords(),
       corrects: mayCorrect(word),
     });
-    const isWanted = correction && !learner.isOwnWord(word.text);
+    const isWanted = correction && !learner.isOwnWord(word.text) && !vocabulary.isForgotten(correction);
     decided = { correction: isWanted ? matchCase(correction, word.text, 'off') : null };
     return { words, correction: decided.correction };
   }
@@ -56,7 +56,10 @@ export function createSuggester({ context, dictionary, vocabulary, trail, learne
           ]
         : [];
       const others = words
-        .filter(({ text }) => !marked.some((item) => fold(item.text) === fold(text)))
+        .filter(
+          ({ text }) =>
+            !vocabulary.isForgotten(text) && !marked.some((item) => fold(item.text) === fold(text)),
+        )
         .slice(0, STRIP_SIZE - marked.length);
       trail.noteShown(
         word.text.length,

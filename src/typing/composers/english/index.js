@@ -27,6 +27,8 @@ export function createEnglishComposer(context) {
   const suggester = createSuggester({ context, dictionary, vocabulary, trail, learner });
   const endings = createEndings({ field, trail, learner, suggester });
 
+  vocabulary.loaded.then(context.refresh);
+
   // The space that a pick added. The next key may absorb it or close it up.
   let hasPickedSpace = false;
 
@@ -68,20 +70,20 @@ export function createEnglishComposer(context) {
     const following = field.after.slice(word.rest.length);
     const lead = NEEDS_SPACE_AFTER.test(field.before) ? ' ' : '';
     const space = CLOSING_PUNCTUATION.test(following) ? '' : ' ';
-    const isKeptAsTyped = text === word.typed && suggester.correctionFor(word);
+    const isKeptAsTyped = text === word.typed && suggester.correctionFor(word) !== null;
 
     field.replace({
       before: word.typed.length,
       after: word.rest.length + (following.startsWith(' ') ? 1 : 0),
       text: lead + text + space,
     });
-    if (isKeptAsTyped) learner.insist(text, word);
-    else learner.learn(text, word);
     settle();
+    learner.learn(text, word, isKeptAsTyped);
     hasPickedSpace = space !== '';
   }
 
   function settle() {
+    learner.catchUp();
     endKeystroke();
     trail.clear();
     endings.clear();
@@ -106,9 +108,13 @@ export function createEnglishComposer(context) {
       return false;
     },
 
-    suggest: () => (policy().suggest && !field.selected ? suggester.stripFor(wordAtCursor(field)) : []),
+    suggest() {
+      learner.catchUp();
+      return policy().suggest && !field.selected ? suggester.stripFor(wordAtCursor(field)) : [];
+    },
 
     forget(text) {
+      learner.catchUp();
       vocabulary.forget(text.replace(/’/g, "'"));
       suggester.outdate();
     },

@@ -7,7 +7,7 @@ import {
 } from '../../suggestions/english/text';
 
 /** Anything longer is not a word, and is neither decoded nor learned. */
-export const LONGEST_WORD = 32;
+const LONGEST_WORD = 32;
 
 const WORD_PART = new RegExp(`[${LETTERS}0-9'’]`);
 const OPENING_QUOTES = /^['’]+/;
@@ -25,7 +25,8 @@ export const isWordPart = (character) => WORD_PART.test(character);
  */
 export function wordAtCursor({ before: text, after, known }) {
   let start = text.length;
-  while (start > 0 && WORD_PART.test(text[start - 1])) start -= 1;
+  const earliest = Math.max(0, start - LOOK_BACK);
+  while (start > earliest && WORD_PART.test(text[start - 1])) start -= 1;
   const typed = text.slice(start).replace(OPENING_QUOTES, '');
   const rest = typed ? (REST_OF_WORD.exec(after)?.[0] ?? '') : '';
   const end = text.length - typed.length;

@@ -1,26 +1,33 @@
-import {
+import { TABLE_WIDTH } from './spellingRules';
+import { createStatePool } from './statePool';
+import * as trie from './trie';
+import { SEARCH, SLIP } from './weights';
+
+// An import is a property read at each use, which is too slow for the loops below.
+const {
+  childWith,
   HAS_CHILDREN,
   LETTER_MASK,
   LETTER_SHIFT,
   NODE_COST_MASK,
   NODE_COST_STEP,
+  ROOT,
   SIBLING_SHIFT,
-} from './format';
-import { TABLE_WIDTH } from './spellingRules';
-import { createStatePool } from './statePool';
-import { childWith, ROOT } from './trie';
-import { SEARCH } from './weights';
+} = trie;
 
 export const NO_HEAD = -1;
+const MOST_SKIPS = 2;
 
 /**
  * A beam search down a trie. `levels[n]` holds the best readings of the first n keys, best first, each as
  * { node, cost, head, score }: `cost` is that of its slips, `head` is the word before a missed space, and `score`
  * adds a look at the likeliest word below. Each key builds one level from those before it, and backspace drops one.
+ * `isLikeliestFirst` says that the trie's children are sorted, so a look at them can stop early.
  */
-export function createBeam({ width, spread, missing }) {
+export function createBeam({ width, spread, missing, isLikeliestFirst }) {
   const pool = createStatePool({ width, spread });
   const lookahead = SEARCH.lookahead * NODE_COST_STEP;
+  const leastMissing = SLIP.missingDouble;
   const levels = [[{ node: ROOT, cost: 0, head: NO_HEAD, score: 0 }]];
 
   // Reads the key as each child of `node`. This is the hot loop, so it unpacks nodes itself.
@@ -28,9 +35,10 @@ export function createBeam({ width, spread, missing }) {
     let { limit } = pool;
     for (let child = node + 1; child !== 0;) {
       const packed = nodes[child];
-      const total = cost + meant[(packed >> LETTER_SHIFT) & LETTER_MASK];
-      const score = total + (packed & NODE_COST_MASK) * lookahead;
-      if (score < limit) limit = pool.add(child, total, head, score);
+      const least = cost + (packed & NODE_COST_MASK) * lookahead;
+      if (least >= limit && isLikeliestFirst) return;
+      const slip = meant[(packed >> LETTER_SHIFT) & LETTER_MASK];
+      if (least + slip < limit) limit = pool.add(child, cost + slip, head, least + slip);
       child = packed >>> SIBLING_SHIFT;
     }
   }
@@ -41,10 +49,13 @@ export function createBeam({ width, spread, missing }) {
     const row = ((nodes[node] >> LETTER_SHIFT) & LETTER_MASK) * TABLE_WIDTH;
     for (let child = node + 1; child !== 0;) {
       const packed = nodes[child];
-      const total = cost + missing[row + ((packed >> LETTER_SHIFT) & LETTER_MASK)];
-      if (packed & HAS_CHILDREN && total + (packed & NODE_COST_MASK) * lookahead < limit) {
-        descend(nodes, child, total, head, meant);
-        if (skipsLeft > 1) skip(nodes, child, total, head, meant, skipsLeft - 1);
+      const least = cost + (packed & NODE_COST_MASK) * lookahead;
+      if (least + leastMissing >= limit && isLikeliestFirst) return;
+      const slip = missing[row + ((packed >> LETTER_SHIFT) & LETTER_MASK)];
+      if (packed & HAS_CHILDREN && least + slip < limit) {
+        descend(nodes, child, cost + slip, head, meant);
+        if (skipsLeft > 1 && least + slip + leastMissing < limit)
+          skip(nodes, child, cost + slip, head, meant, skipsLeft - 1);
       }
       child = packed >>> SIBLING_SHIFT;
     }
@@ -66,10 +77,10 @@ export function createBeam({ width, spread, missing }) {
   return {
     levels,
 
-    /** Adds the level for one more key. Nothing that scores above `ceiling` is kept. */
-    advance(nodes, { meant, extra, rewrites }, ceiling = Infinity) {
+    /** Adds the level for one more key.  */
+    advance(nodes, { meant, extra, rewrites }) {
       const states = levels[levels.length - 1];
-      pool.clear(ceiling);
+      pool.clear();
       for (let index = 0; index < states.length; index++) {
         const { node, cost, head, score } = states[index];
         if (score >= pool.limit) continue;
@@ -79,8 +90,8 @@ export function createBeam({ width, spread, missing }) {
       for (let index = 0; index < rewrites.length; index++) rewrite(nodes, rewrites[index]);
       for (let index = 0; index < states.length; index++) {
         const { node, cost, head, score } = states[index];
-        if (score + SEARCH.leastMissing >= pool.limit) break;
-        if (nodes[node] & HAS_CHILDREN) skip(nodes, node, cost, head, meant, 2);
+        if (score + leastMissing >= pool.limit) break;
+        if (nodes[node] & HAS_CHILDREN) skip(nodes, node, cost, head, meant, MOST_SKIPS);
       }
       levels.push(pool.best());
     },

@@ -1,7 +1,7 @@
 import { NO_HEAD } from './beam';
 import { Flag } from './format';
 import { fold, isCapitalised, keysOf, letterAt } from './text';
-import { CORRECTION, FORM } from './weights';
+import { CORRECTION, FORM, SLIP } from './weights';
 
 const PRONOUN_I = /^i('(m|d|ll|ve))?$/;
 const DRAWN_OUT = /(.)\1\1$/;
@@ -37,10 +37,13 @@ function isNearMiss(meantKeys, strokes) {
   );
 }
 
-function isAllowedChange({ languageModel, word, keys }, typed, best, meantKeys, strokes) {
+function isAllowedChange({ languageModel, context, word, keys }, typed, best, meantKeys, strokes) {
   const hasApostrophe = Boolean(best.flags & Flag.APOSTROPHE);
   if (word.text.includes("'") && !hasApostrophe) return false;
-  if (best.head !== NO_HEAD) return !typed.isRealWord && !typed.isName;
+  if (best.head !== NO_HEAD) {
+    const slips = best.slips - context.cost(best.head) - SLIP.missingSpace;
+    return !typed.isRealWord && !typed.isName && slips <= CORRECTION.mostSlipsInTwoWords;
+  }
   if (meantKeys === keys) return hasApostrophe;
   if (isNearMiss(meantKeys, strokes)) return true;
 

@@ -18,22 +18,8 @@ export const Flag = {
   OFFENSIVE: 64,
 };
 
-// A trie node is one number: next sibling (19 bits, 0 for none), has children (1), letter (5), and the cost of the
-// likeliest word below it (7, in quarters). A node's first child is the node after it.
-export const SIBLING_SHIFT = 13;
-export const HAS_CHILDREN = 1 << 12;
-export const LETTER_SHIFT = 7;
-export const LETTER_MASK = 31;
-export const NODE_COST_MASK = 127;
-export const NODE_COST_STEP = 1 / 4;
-export const MAX_NODES = 1 << 19;
-
 /** Letters are 0 to 25. This one marks the edge of a word. */
 export const EDGE = 26;
-
-// The words below a node have consecutive ids: the first (17 bits) and how many (15).
-export const FIRST_WORD_SHIFT = 15;
-export const WORD_COUNT_MASK = (1 << 15) - 1;
 
 /** A trigram's context is keyed by the rows that its two words have in the table of bigram contexts. */
 export const pairKey = (earlierRow, lastRow) => lastRow * 65536 + earlierRow;

@@ -1,16 +1,25 @@
-import { FIRST_WORD_SHIFT, Flag, WORD_COUNT_MASK } from './format';
+import { Flag } from './format';
 import { lowerBound } from './lowerBound';
 import { capitalise, fold, keysOf, letterAt } from './text';
-import { childWith, firstChild, letterOf, nextSibling, ROOT } from './trie';
+import { childWith, letterOf, nextSibling, ROOT } from './trie';
+
+// The words below a node have consecutive ids: the first (17 bits) and how many (15).
+export const FIRST_WORD_SHIFT = 15;
+export const WORD_COUNT_MASK = (1 << 15) - 1;
 
 /** The dictionary's words. A word's id is its place in a depth-first walk of the trie. */
 export function openLexicon({ nodes, nodeWords, wordFlags, irregularIds, irregularEnds, irregularText }) {
   const size = wordFlags.length;
+  const nodeCount = nodes.length;
 
   const firstWord = (node) => nodeWords[node] >>> FIRST_WORD_SHIFT;
-  const endOfWordsBelow = (node) =>
-    node === ROOT ? size : firstWord(node) + (nodeWords[node] & WORD_COUNT_MASK);
-  const endOfWordsAt = (node) => (firstChild(nodes, node) ? firstWord(node + 1) : endOfWordsBelow(node));
+  function endOfWordsBelow(node) {
+    const packed = nodeWords[node];
+    return node === 0 ? size : (packed >>> FIRST_WORD_SHIFT) + (packed & WORD_COUNT_MASK);
+  }
+
+  // The next node's words come next, whether it is a child or not.
+  const endOfWordsAt = (node) => (node + 1 < nodeCount ? nodeWords[node + 1] >>> FIRST_WORD_SHIFT : size);
 
   function spellIrregular(id) {
     const row = lowerBound(irregularIds, 0, irregularIds.length, id);

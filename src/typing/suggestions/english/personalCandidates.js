@@ -20,21 +20,20 @@ export function offerPersonalWords({ lexicon, context, ranking, personal }, { pe
     const entry = personal.entryAt(node);
     if (!entry) return;
     const used = personal.probabilityOf(entry);
-    const id = lexicon.find(entry.word);
-    if (id >= 0) {
-      ranking.offer(id, NO_HEAD, slips, -Math.log(used + Math.exp(-context.cost(id))), isWhole);
-    } else {
-      // Typed only once, it may itself be a slip that nobody noticed.
-      const doubt = entry.count === 1 && slips > 0 ? CORRECTION.unprovenWord : 0;
-      const isProven = entry.count > 1 || slips > 0;
+    const knownId = lexicon.find(entry.word);
+    const id = knownId >= 0 ? knownId : ranking.idForNewWord(node, entry.word);
+    const cost = -Math.log(knownId >= 0 ? used + Math.exp(-context.cost(id)) : used);
+    // A new word typed only once may itself be a slip that nobody noticed.
+    const isUnproven = knownId < 0 && entry.count === 1;
+    if (isUnproven && isWhole && slips === 0) ranking.show(id, NO_HEAD, cost);
+    else
       ranking.offer(
-        ranking.idForNewWord(node, entry.word),
+        id,
         NO_HEAD,
         slips,
-        doubt - Math.log(used),
-        isWhole && isProven,
+        isUnproven && slips > 0 ? cost + CORRECTION.unprovenWord : cost,
+        isWhole,
       );
-    }
   }
 
   // Takes the child that leads to the weightiest word first, so that the limit falls early.

@@ -1,9 +1,10 @@
-import { EDGE, MAX_NODES } from './format';
+import { EDGE } from './format';
 import { keysOf, letterAt } from './text';
 import {
   bestCostBelow,
   childWith,
   firstChild,
+  MAX_NODES,
   nextSibling,
   packNode,
   ROOT,

@@ -13,7 +13,7 @@ const HEAD_STATES = 4;
 export function createSearch(lexicon) {
   const rules = createSpellingRules();
   const { missing } = rules;
-  const beam = createBeam({ width: SEARCH.width, spread: SEARCH.spread, missing });
+  const beam = createBeam({ width: SEARCH.width, spread: SEARCH.spread, missing, isLikeliestFirst: true });
   const personalBeam = createBeam({ width: SEARCH.personalWidth, spread: SEARCH.personalSpread, missing });
   const strokes = [];
   const heads = [null];

@@ -1,43 +1,40 @@
 const SLOTS = 1024;
 
 /**
- * The `width` best states offered, in order, with one state for each node. `limit` is the score that a state must
+ * The `width` best states offered, in order, with one for each node and head. `limit` is the score that a state must
  * beat, and callers check it first: it falls as better states arrive, which is what keeps the search small.
  */
 export function createStatePool({ width, spread }) {
   let states = [];
-  let ceiling = Infinity;
-  // A small hash by node. A collision only lets a duplicate through.
+  // The latest state by a hash of its node. A collision only lets a duplicate through.
   const slots = new Array(SLOTS).fill(null);
-  let round = 0;
 
   const pool = {
     limit: Infinity,
 
-    clear(highest) {
+    clear() {
       states = [];
-      round += 1;
-      ceiling = highest;
-      pool.limit = highest;
+      pool.limit = Infinity;
     },
 
     /** Returns the new limit. */
     add(node, cost, head, score) {
+      const kept = states;
       const slot = node & (SLOTS - 1);
       const rival = slots[slot];
-      let at = states.length;
-      if (rival !== null && rival.node === node && rival.round === round && rival.head === head) {
-        if (rival.score <= score) return pool.limit;
-        const place = states.indexOf(rival);
-        if (place >= 0) at = place;
+      let at = rival !== null && rival.node === node && rival.head === head ? kept.indexOf(rival) : -1;
+      if (at >= 0 && rival.score <= score) return pool.limit;
+      if (at < 0) at = kept.length === width ? width - 1 : kept.length;
+      while (at > 0) {
+        const better = kept[at - 1];
+        if (better.score <= score) break;
+        kept[at--] = better;
       }
-      if (at === width) at -= 1;
-      for (; at > 0 && states[at - 1].score > score; at--) states[at] = states[at - 1];
-      states[at] = slots[slot] = { node, cost, head, score, round };
+      kept[at] = slots[slot] = { node, cost, head, score };
 
-      let limit = states[0].score + spread;
-      if (states.length === width && states[width - 1].score < limit) limit = states[width - 1].score;
-      pool.limit = limit < ceiling ? limit : ceiling;
+      const reach = kept[0].score + spread;
+      const worst = kept.length === width ? kept[width - 1].score : reach;
+      pool.limit = worst < reach ? worst : reach;
       return pool.limit;
     },
 

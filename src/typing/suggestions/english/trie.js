@@ -1,11 +1,12 @@
-import {
-  HAS_CHILDREN,
-  LETTER_MASK,
-  LETTER_SHIFT,
-  NODE_COST_MASK,
-  NODE_COST_STEP,
-  SIBLING_SHIFT,
-} from './format';
+// A trie node is one number: next sibling (19 bits, 0 for none), has children (1), letter (5), and the cost of the
+// likeliest word below it (7, in quarters). A node's first child is the node after it.
+export const SIBLING_SHIFT = 13;
+export const HAS_CHILDREN = 1 << 12;
+export const LETTER_SHIFT = 7;
+export const LETTER_MASK = 31;
+export const NODE_COST_MASK = 127;
+export const NODE_COST_STEP = 1 / 4;
+export const MAX_NODES = 1 << 19;
 
 export const ROOT = 0;
 

@@ -13,21 +13,21 @@ export const TOUCH = {
 
 export const SLIP = {
   wrongLetter: 10.5,
-  wrongVowel: 6.5,
-  alikeVowel: 5.5,
+  wrongVowel: 6.8,
+  alikeVowel: 5.9,
   alikeSound: 6,
-  missingLetter: 6.5,
-  missingVowel: 5.2,
-  missingSilent: 5.2,
-  missingDouble: 3.8,
+  missingLetter: 5.2,
+  missingVowel: 4.5,
+  missingSilent: 4.8,
+  missingDouble: 3.5,
   extraLetter: 8.5,
-  extraVowel: 7.5,
+  extraVowel: 8.2,
   extraE: 6.5,
   extraEcho: 7,
-  extraNeighbour: 7.5,
-  extraDouble: 4.8,
+  extraNeighbour: 7,
+  extraDouble: 5.3,
   swap: 5.5,
-  vowelSwap: 4.5,
+  vowelSwap: 3.4,
   distantSwap: 8.5,
   respelling: 6,
   atFirstLetter: 2,
@@ -43,7 +43,7 @@ export const FORM = {
   movedApostrophe: 4,
   missingCapital: 1,
   missingCapitals: 2,
-  strayCapital: 3.5,
+  strayCapital: 4.2,
 };
 
 // No context makes a word cost more than this over its cost alone. A field may begin with any word at all.
@@ -57,31 +57,32 @@ export const SEARCH = {
   // How much the likeliest word below a node counts, before the word itself is known.
   lookahead: 0.55,
   completedStates: 5,
-  leastMissing: 3.8,
 };
 
 export const STRIP = {
-  typedPast: 5.5,
+  typedPast: 6,
+  clearLead: 3,
   repairTypedPast: 1,
   repairPerLetter: 1.5,
   repairHandicap: 5,
-  alreadyTyped: 1,
-  repairedCompletion: 1,
+  alreadyTyped: 1.8,
+  repairedCompletion: 2.2,
   leastLikely: 12,
 };
 
 export const CORRECTION = {
-  unknownWord: 5,
+  unknownWord: 6.6,
   unknownLetters: 1,
-  unknownName: 2,
+  unknownName: 2.5,
   unknownCapitalised: 3,
   unfinishedWord: 2,
-  unfinishedPerLetter: 0.8,
+  unfinishedPerLetter: 0.6,
   margin: 0.3,
   realWordMargin: 1,
   nearMiss: 3.8,
   unprovenWord: 3,
   mostSlips: 3.5,
-  mostSlipsPerLetter: 1.1,
+  mostSlipsPerLetter: 1.4,
+  mostSlipsInTwoWords: 4,
   commonName: 11.5,
 };
