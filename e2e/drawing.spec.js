@@ -45,7 +45,7 @@ test('a still skin draws nothing at rest, and a press repaints only the canvas a
   keys,
   page,
 }) => {
-  const keyboard = await wear(app, page, 'indigo-waves');
+  const keyboard = await wear(app, page, 'porcelain');
   await keys.type('ab');
   await page.waitForTimeout(SETTLE_MS);
 

@@ -89,8 +89,8 @@ function restingFaces(skin, ground, glass) {
   if (keyStyle === 'clear') {
     const lettering = outlined(ground, hue);
     return {
-      letter: { fill: keyColor, alpha: opacity * 0.002, ...lettering },
-      function: { fill: lettering.outline, alpha: 0.16 + opacity * 0.003, ...lettering },
+      letter: { fill: keyColor, alpha: opacity * 0.0035, ...lettering },
+      function: { fill: lettering.outline, alpha: 0.18 + opacity * 0.004, ...lettering },
     };
   }
   if (keyStyle === 'frosted') {

@@ -29,11 +29,7 @@ const STYLES = {
     'rounded narrow card ripple wood',
     'hexagon soft circle glow thock',
   ],
-  flowers: [
-    'leaf serif heart petals chime',
-    'pill soft heart petals pop',
-    'rounded script circle petals chime',
-  ],
+  flowers: ['leaf serif heart petals chime', 'pill soft heart petals pop', 'arch soft circle petals chime'],
   city: [
     'square narrow card glow thock',
     'rounded modern card glow click',

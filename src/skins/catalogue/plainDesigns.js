@@ -32,7 +32,7 @@ export const GRADIENT_DESIGNS = [
 
 // prettier-ignore
 export const PATTERN_DESIGNS = [
-  ['Indigo Waves', 'pattern waves,#16305f,#2f4f8a', '#f7f1e1', '#c8402e', 'arch serif drop ripple wood', { free }],
+  ['Porcelain', 'pattern waves,#16305f,#2f4f8a', '#f7f1e1', '#c8402e', 'arch serif drop ripple wood', { free }],
   ['Polka', 'pattern dots,#a81c27,#cc3743', '#fff8f0', '#ffb43b', 'circle script heart confetti pop'],
   ['Deckchair', 'pattern stripes,#8ec7ea,#b9e0f5', '#ffffff', '#d13f28', 'rounded soft circle ripple click'],
   ['Picnic', 'pattern gingham,#ffdcd2,#e5554f', '#fffdf8', '#35753f', 'rounded hand heart petals wood'],

@@ -61,14 +61,17 @@ export function glassShapes(outfit, geometry, showKeys) {
 }
 
 /** Keys that look alike are one small picture, stamped many times. */
-const stampCaps = (pen, outfit, geometry, layer, paint) =>
+function stampCaps(pen, outfit, geometry, paint) {
+  const stamps = new Map();
   everyCap(pen, outfit, geometry, ({ key, cap }) => {
-    const draw = () =>
-      pen.keep(record(pen.Skia, (capPen) => paint(capPen, cap, outfit.scheme.faces[key.role])));
-    pen.canvas.drawPicture(pen.once(`${layer} ${key.role} ${cap.outline}`, draw));
+    const look = `${key.role} ${cap.outline}`;
+    const draw = (capPen) => paint(capPen, cap, outfit.scheme.faces[key.role]);
+    if (!stamps.has(look)) stamps.set(look, pen.keep(record(pen.Skia, draw)));
+    pen.canvas.drawPicture(stamps.get(look));
   });
+}
 
-export const paintGlowCuts = (pen, outfit, geometry) => stampCaps(pen, outfit, geometry, 'glow', cutGlow);
+export const paintGlowCuts = (pen, outfit, geometry) => stampCaps(pen, outfit, geometry, cutGlow);
 
 /** The background and the blank keys: all that shift leaves alone. */
 export function paintBoard(pen, outfit, backdrop, geometry, showKeys = true) {
@@ -85,9 +88,7 @@ export function paintBoard(pen, outfit, backdrop, geometry, showKeys = true) {
       stroke: 0.8,
     });
   }
-  stampCaps(pen, outfit, geometry, 'cap', (capPen, cap, face) =>
-    CAP_PAINTERS[keyStyle](capPen, cap, face, scheme),
-  );
+  stampCaps(pen, outfit, geometry, (capPen, cap, face) => CAP_PAINTERS[keyStyle](capPen, cap, face, scheme));
   if (keyStyle === 'rgb') paintGlowCuts(pen, outfit, geometry);
 }
 

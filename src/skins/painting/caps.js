@@ -50,7 +50,7 @@ export const CAP_PAINTERS = {
   clear(pen, cap, face) {
     paintFace(pen, cap, face);
     // A light line on a dark one shows on any picture.
-    pen.draw(cap.outline, { color: BLACK, alpha: 0.09, stroke: 2.2 });
+    pen.draw(cap.outline, { color: BLACK, alpha: isLight(face.ink) ? 0.1 : 0.14, stroke: 2.2 });
     paintRim(pen, cap, isLight(face.ink) ? [0.6, 0.3] : [0.95, 0.75], 0.9);
   },
   frosted(pen, cap, face, scheme) {

@@ -6,7 +6,7 @@ export const FONT_FILES = {
     scale: 1.02,
     source: () => require('@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf'),
   },
-  serif: { scale: 1.02, source: () => require('@expo-google-fonts/lora/600SemiBold/Lora_600SemiBold.ttf') },
+  serif: { scale: 1.02, source: () => require('@expo-google-fonts/lora/700Bold/Lora_700Bold.ttf') },
   mono: {
     scale: 0.97,
     source: () => require('@expo-google-fonts/jetbrains-mono/600SemiBold/JetBrainsMono_600SemiBold.ttf'),

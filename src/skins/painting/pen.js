@@ -41,7 +41,6 @@ export function createKit(Skia) {
     Skia,
     owned,
     keep,
-    once,
     paint: (style) => (style.shader ? newPaint(style) : once(JSON.stringify(style), () => newPaint(style))),
     path: (svg) => once(svg, () => keep(Skia.Path.MakeFromSVGString(svg))),
     gradient: ([x, y], [toX, toY], colors, tile = TileMode.Clamp) =>
