@@ -17,6 +17,15 @@ function dropStrayClick({ target }) {
   );
 }
 
+// react-native-web ends any press at these two events, so a held key that moves the cursor would never repeat.
+function keepKeysHeld() {
+  document.body.addEventListener('select', (event) => event.stopPropagation());
+  document.getElementById('keyboard').addEventListener('contextmenu', (event) => {
+    event.preventDefault();
+    event.stopPropagation();
+  });
+}
+
 /** Does what Android does for the two roots. Skia must load before any module that imports it. */
 export async function boot(registerRoots) {
   // Without Skia the keyboard falls back to plain keys, and says so.
@@ -24,6 +33,7 @@ export async function boot(registerRoots) {
   registerRoots();
   document.addEventListener('mousedown', keepFocusInField, true);
   document.addEventListener('touchstart', dropStrayClick, true);
+  keepKeysHeld();
   AppRegistry.registerComponent('Dock', () => require('./BrowserDock').BrowserDock);
   AppRegistry.runApplication('Dock', { rootTag: document.getElementById('keyboard') });
   AppRegistry.runApplication('main', { rootTag: document.getElementById('root') });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../../constants/layout';
 import { useKeyboard, usePanel } from '../../contexts';
+import { KeyboardText } from '../../parts/KeyboardText';
 import { PanelKey } from '../../parts/PanelKey';
 
 // Below this height a key has no room for its label under its icon.
@@ -71,13 +72,18 @@ function KeyBlock({ rows, stacked }) {
     <View style={[styles.block, { flex: rows[0].length }]}>
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
-          {row.map((key) => (
-            <PanelKey
-              key={key.icon}
-              {...key}
-              style={[styles.key, stacked && styles.stacked]}
-              labelStyle={styles.label}
-            />
+          {row.map(({ label, ...key }) => (
+            <PanelKey key={key.icon} spoken={label} {...key} style={[styles.key, stacked && styles.stacked]}>
+              {label && (
+                <KeyboardText
+                  tone={key.active ? 'onAccent' : 'keyLabel'}
+                  numberOfLines={2}
+                  style={styles.label}
+                >
+                  {label}
+                </KeyboardText>
+              )}
+            </PanelKey>
           ))}
         </View>
       ))}
@@ -91,5 +97,5 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
   key: { flex: 1, minWidth: 0, minHeight: 0, paddingHorizontal: 0 },
   stacked: { flexDirection: 'column', gap: 2 },
-  label: { fontSize: 12 },
+  label: { fontSize: 12, fontWeight: '500', textAlign: 'center' },
 });

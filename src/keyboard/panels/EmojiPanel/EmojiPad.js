@@ -22,18 +22,19 @@ const NO_RECENTS = {
   message: 'Those that you use show up here.',
 };
 
-// A recorded emoji must not render the grid again, so this follows only whether there are any.
-const useRecentsSummary = () => {
-  useStore(recentEmoji.store, ({ items, error }) => error ?? (items && items.length > 0));
-  return recentEmoji.store.getState();
-};
+/** Stops following the store at the first tap, so that nothing moves under a finger that taps twice. */
+function RecentGrid({ onPress, ...props }) {
+  const [frozen, setFrozen] = useState(null);
+  const recents = useStore(recentEmoji.store, (state) => frozen ?? state);
 
-/** Keeps the order that it opened with, so that nothing moves under a finger that taps twice. */
-function RecentGrid(props) {
-  const [{ items, error }] = useState(recentEmoji.store.getState);
+  function pick(emoji) {
+    setFrozen(recents);
+    onPress(emoji);
+  }
+
   return (
-    <PersonalList name="your recent emoji" items={items} error={error} empty={NO_RECENTS}>
-      <GlyphGrid label={RECENT.label} glyphs={items} {...props} />
+    <PersonalList name="your recent emoji" {...recents} empty={NO_RECENTS}>
+      <GlyphGrid label={RECENT.label} glyphs={recents.items} onPress={pick} {...props} />
     </PersonalList>
   );
 }
@@ -54,7 +55,7 @@ function ToneBar({ tones, onPick, onClose }) {
 export function EmojiPad({ width }) {
   const keyboard = useKeyboard();
   const font = useEmojiFont();
-  const [group, setGroup] = useGroup(TABS, useRecentsSummary());
+  const [group, setGroup] = useGroup(TABS, recentEmoji.store);
   const [tones, setTones] = useState(null);
   if (!font) return <EmojiRuler />;
   if (!group) return null;

@@ -5,7 +5,7 @@ import { packRows } from '../../../pads/rows';
 import { usePalette } from '../../contexts';
 import { KeyboardText } from '../../parts/KeyboardText';
 import { PanelKey } from '../../parts/PanelKey';
-import { LIST_PADDING, PadList } from './PadList';
+import { PadList } from './PadList';
 
 /** One emoji or symbol. A dot in its corner says that holding it offers more. */
 export function GlyphKey({ glyph, fontSize, style, onPress, onLongPress }) {
@@ -29,9 +29,8 @@ export function GlyphKey({ glyph, fontSize, style, onPress, onLongPress }) {
 
 /** Glyphs in even columns. `longPressFor(glyph)` gives what holding that glyph does, if anything. */
 export function GlyphGrid({ label, glyphs, width, longPressFor, ...keyProps }) {
-  const room = width - 2 * LIST_PADDING;
-  const columns = Math.floor(room / SIZE.target);
-  const cell = { width: room / columns };
+  const columns = Math.floor(width / SIZE.target);
+  const cell = { width: width / columns };
   return (
     <PadList
       key={label}
@@ -47,5 +46,13 @@ export function GlyphGrid({ label, glyphs, width, longPressFor, ...keyProps }) {
 
 const styles = StyleSheet.create({
   key: { paddingHorizontal: 0 },
-  dot: { position: 'absolute', right: 3, bottom: 3, width: 4, height: 4, borderRadius: RADIUS.pill },
+  dot: {
+    position: 'absolute',
+    right: 2,
+    bottom: 4,
+    width: 3,
+    height: 3,
+    borderRadius: RADIUS.pill,
+    opacity: 0.7,
+  },
 });

@@ -12,7 +12,7 @@ import { KeyboardIcon } from '../../parts/KeyboardIcon';
 import { KeyboardText } from '../../parts/KeyboardText';
 import { PanelKey } from '../../parts/PanelKey';
 import { PanelTabs } from '../../parts/PanelTabs';
-import { LIST_PADDING, PadList } from './PadList';
+import { PadList } from './PadList';
 import { PersonalList } from './PersonalList';
 import { useGroup } from './useGroup';
 
@@ -71,7 +71,7 @@ function FaceKey({ face }) {
 }
 
 function FaceList({ label, faces, width }) {
-  const rows = useMemo(() => packRows(faces, width - 2 * LIST_PADDING + GAP, widthOf), [faces, width]);
+  const rows = useMemo(() => packRows(faces, width, widthOf), [faces, width]);
   return (
     <PadList
       label={label}
@@ -90,7 +90,7 @@ function MoodList({ mood, width }) {
 
 export function KaomojiPad({ width }) {
   const favorites = useStore(kaomojiFavorites.store);
-  const [group, setGroup] = useGroup(TABS, favorites);
+  const [group, setGroup] = useGroup(TABS, kaomojiFavorites.store);
   if (!group) return null;
   return (
     <>
@@ -107,7 +107,7 @@ export function KaomojiPad({ width }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: GAP, paddingBottom: GAP },
+  row: { gap: GAP, paddingBottom: GAP, paddingLeft: GAP },
   key: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs },
   // The line is taller than the type, since marks above and below some faces would be cut.
   face: { flexShrink: 1, fontSize: FONT_SIZE, lineHeight: 30, writingDirection: 'ltr' },

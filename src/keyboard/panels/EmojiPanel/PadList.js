@@ -1,9 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../../constants/layout';
 import { usePanel } from '../../contexts';
-
-export const LIST_PADDING = SPACE.xs;
 
 /** Rows of texts, of which only those near the view are mounted. `renderKey(text)` draws one. */
 export function PadList({ label, rows, rowHeight, rowStyle, renderKey }) {
@@ -24,12 +21,8 @@ export function PadList({ label, rows, rowHeight, rowStyle, renderKey }) {
       maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="always"
-      contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: LIST_PADDING },
-  row: { flexDirection: 'row' },
-});
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

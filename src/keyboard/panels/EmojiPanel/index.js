@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../../constants/layout';
+import { SIZE, SPACE } from '../../../constants/layout';
 import { useKeyboard, usePanel } from '../../contexts';
 import { PanelKey } from '../../parts/PanelKey';
 import { EmojiPad } from './EmojiPad';
@@ -14,7 +14,8 @@ const PADS = [
   { Pad: KaomojiPad, spoken: 'Kaomoji pad', label: '^_^' },
 ];
 const RAIL_SHARE = 0.1;
-const NARROWEST_RAIL = 52;
+const RAIL_GAP = 2;
+const NARROWEST_RAIL = SIZE.target + RAIL_GAP;
 
 /** A pad, beside a column of keys as tall as the keyboard's own: a bar below would cost a row in landscape. */
 export default function EmojiPanel() {
@@ -53,6 +54,6 @@ export default function EmojiPanel() {
 const styles = StyleSheet.create({
   panel: { flex: 1, flexDirection: 'row' },
   pad: { flex: 1 },
-  rail: { gap: SPACE.xs, padding: SPACE.xs },
+  rail: { gap: SPACE.xs, paddingVertical: SPACE.xs, paddingLeft: RAIL_GAP },
   key: { flex: 1, minHeight: 0, paddingHorizontal: 0 },
 });

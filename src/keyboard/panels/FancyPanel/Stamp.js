@@ -3,22 +3,24 @@ import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 
 import { WIDEST_STAMP, stampPixels, stampTypeSize } from '../../../pads/stamps';
 
-const cardOf = ({ ground, edge }, fontSize) => ({
-  paddingHorizontal: fontSize * 0.5,
-  paddingVertical: fontSize * 0.35,
-  borderRadius: fontSize * 0.45,
-  borderWidth: fontSize * 0.08,
+const frameOf = ({ edge }, fontSize) => ({
+  margin: fontSize * 0.2,
+  paddingHorizontal: fontSize * 0.4,
+  paddingVertical: fontSize * 0.3,
+  borderRadius: fontSize * 0.3,
+  borderWidth: fontSize * 0.06,
   borderColor: edge,
-  backgroundColor: ground,
 });
 
-/** A text in one of the stamps' looks. */
+/** A text in one of the stamps' looks. It fills its corners, which apps that convert to JPEG would blacken. */
 export function Stamp({ text, look, fontSize, style, ...props }) {
   return (
-    <View style={[styles.card, cardOf(look, fontSize), style]} {...props}>
-      <Text allowFontScaling={false} style={[styles.text, look.font, { fontSize }]}>
-        {text}
-      </Text>
+    <View style={[{ backgroundColor: look.ground }, style]} {...props}>
+      <View style={[styles.frame, frameOf(look, fontSize)]}>
+        <Text allowFontScaling={false} style={[styles.text, look.font, { fontSize }]}>
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -43,7 +45,7 @@ export function FullSizeStamp({ text, look, onReady }) {
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'center' },
+  frame: { flexGrow: 1, justifyContent: 'center' },
   // Android cuts off the part of a slanted letter that leans out of its text's box.
   text: { paddingHorizontal: 4, textAlign: 'center' },
   unseen: { position: 'absolute', alignItems: 'flex-start', opacity: 0, pointerEvents: 'none' },

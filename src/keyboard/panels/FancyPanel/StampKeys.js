@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RADIUS, SPACE } from '../../../constants/layout';
 import { STAMP_LOOKS } from '../../../pads/stamps';
 import { useKeyboard, useKeyboardView, usePanel } from '../../contexts';
 import { PanelKey } from '../../parts/PanelKey';
@@ -40,7 +41,7 @@ export function StampKeys() {
             style={[styles.key, size, draft && draft.look !== look && styles.waiting]}
             onPress={() => (acceptsImages ? withLine((line) => send(line, look)) : refuseImages())}
           >
-            <Stamp text={look.name} look={look} fontSize={18} style={styles.sample} />
+            <Stamp text={look.name} look={look} fontSize={16} style={styles.sample} />
           </PanelKey>
         )}
       />
@@ -50,7 +51,7 @@ export function StampKeys() {
 }
 
 const styles = StyleSheet.create({
-  key: { height: 72, alignItems: 'stretch', paddingHorizontal: 4, paddingVertical: 4 },
-  sample: { flex: 1, paddingHorizontal: 0 },
+  key: { height: 72, alignItems: 'stretch', paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
+  sample: { flex: 1, borderRadius: RADIUS.sm },
   waiting: { opacity: 0.45 },
 });
