@@ -4,9 +4,12 @@ import { useKeyboard, useKeyboardView } from '../contexts';
 
 const IN_BROWSER = Platform.OS === 'web';
 
+// A screen reader would say nothing for Persian's zero-width non-joiner.
+const speak = (text) => (text === '\u200c' ? 'Half space' : text);
+
 function nameOf(key, shift) {
   if (key.kind === 'shift' && shift === 'locked') return 'Caps lock';
-  return key.spoken || (shift !== 'off' && key.shiftedLabel) || key.label;
+  return key.spoken || speak((shift !== 'off' && key.shiftedLabel) || key.label);
 }
 
 const SpokenKey = memo(function SpokenKey({ keyData: key, name, choices = [], selected, top }) {
@@ -22,7 +25,7 @@ const SpokenKey = memo(function SpokenKey({ keyData: key, name, choices = [], se
         accessibilityRole: 'keyboardkey',
         accessibilityActions: [
           { name: 'activate' },
-          ...choices.map((label, index) => ({ name: String(index), label })),
+          ...choices.map((choice, index) => ({ name: String(index), label: speak(choice) })),
         ],
         onAccessibilityAction: ({ nativeEvent }) => keyboard.activate(key, choices[nativeEvent.actionName]),
       };
