@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { contrast } from '../skins/contrast';
 import { packRows } from './rows';
 import { STAMP_LOOKS, stampPixels, stampTypeSize } from './stamps';

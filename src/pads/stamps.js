@@ -24,7 +24,7 @@ export const STAMP_LOOKS = [
   },
   { name: 'Night', ground: '#1b1740', edge: '#9775fa', font: { color: '#e5dbff', fontWeight: '300' } },
   {
-    name: 'Terminal',
+    name: 'Code',
     ground: '#0b130d',
     edge: '#2b8a3e',
     font: { color: '#69f08a', fontFamily: 'monospace' },

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { convert, createConverter } from './convert';
 import { FANCY_STYLES, PLAIN_STYLE } from './styles';
 

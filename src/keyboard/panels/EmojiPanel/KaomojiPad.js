@@ -107,7 +107,7 @@ export function KaomojiPad({ width }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: GAP, paddingBottom: GAP, paddingLeft: GAP },
+  row: { gap: GAP, paddingBottom: GAP, paddingLeft: GAP, paddingRight: GAP / 2 },
   key: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs },
   // The line is taller than the type, since marks above and below some faces would be cut.
   face: { flexShrink: 1, fontSize: FONT_SIZE, lineHeight: 30, writingDirection: 'ltr' },
