@@ -33,6 +33,16 @@ test('acceptance 4: a fourth free pin is refused with a message', async ({ app, 
   await expect(rows(page)).toHaveText([/Text 3Pinned/, /Text 2Pinned/, /Text 1Pinned/, /Text 4(?!Pinned)/]);
 });
 
+test('an older entry can be put back on the system clipboard', async ({ app, context, page }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.open({ path: 'clipboard' });
+  await copyTexts(page.locator('body'), numbered(2));
+  await button(page, 'Copy Text 1').click();
+
+  await expect(app.toast('Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Text 1');
+});
+
 test.describe('on a Russian phone', () => {
   test.use({ locale: 'ru-RU' });
 

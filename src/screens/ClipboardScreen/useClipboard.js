@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { setStringAsync } from 'expo-clipboard';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
@@ -43,6 +44,11 @@ export function useClipboard() {
     if (body !== null && report(await snippets.save({ title: '', body }))) notices.post('Saved as a snippet');
   }
 
+  async function copy({ id }) {
+    const text = await clips.read(id);
+    if (text !== null) notices.post((await setStringAsync(text)) ? 'Copied' : 'Could not copy this text.');
+  }
+
   const togglePin = ({ id, pinned }) => (pinned ? clips.unpin(id) : clips.pin(id));
 
   return {
@@ -51,6 +57,6 @@ export function useClipboard() {
     premium,
     setRetention,
     clearUnpinned,
-    actions: { togglePin, saveAsSnippet, remove },
+    actions: { copy, togglePin, saveAsSnippet, remove },
   };
 }

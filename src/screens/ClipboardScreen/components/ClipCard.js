@@ -7,7 +7,7 @@ import { useStyles } from '../styles';
 
 const copiedAtFormat = new Intl.DateTimeFormat(undefined, COPIED_AT_FORMAT);
 
-export function ClipCard({ clip, togglePin, saveAsSnippet, remove }) {
+export function ClipCard({ clip, copy, togglePin, saveAsSnippet, remove }) {
   const styles = useStyles();
   const { preview, pinned, copiedAt } = clip;
   return (
@@ -17,6 +17,7 @@ export function ClipCard({ clip, togglePin, saveAsSnippet, remove }) {
       </Text>
       <View style={styles.actions}>
         <Text style={styles.time}>{pinned ? 'Pinned' : copiedAtFormat.format(copiedAt)}</Text>
+        <IconButton icon="copy-outline" label={`Copy ${preview}`} onPress={() => copy(clip)} />
         <IconButton
           icon={pinned ? 'pin' : 'pin-outline'}
           label={`${pinned ? 'Unpin' : 'Pin'} ${preview}`}
