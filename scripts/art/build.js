@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { writeContactSheet } from './contactSheet';
 import { times } from './core/geometry';
-import { OVERVIEW_FILE } from './files';
+import { OVERVIEW_FILE, removeStrays } from './files';
 import { renderPicture } from './render';
 import { GENRES, picturesOf, selectPictures } from './scenes';
 import { writeGenreList, writeIndex } from './writeList';
@@ -27,6 +27,7 @@ async function build() {
 
   for (const genre of new Set(pictures.map((picture) => picture.genre))) {
     await writeGenreList(genre, picturesOf(genre));
+    await removeStrays(picturesOf(genre));
   }
   await writeIndex(GENRES);
   if (!positionals.length) await writeContactSheet(OVERVIEW_FILE, GENRES.map(picturesOf), 80);

@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const ROOT = path.join(__dirname, '../..');
@@ -11,4 +11,13 @@ export const thumbnailFile = ({ id }) => path.join(ROOT, 'assets/thumbnails', `$
 export async function save(file, content) {
   await mkdir(path.dirname(file), { recursive: true });
   await writeFile(file, content);
+}
+
+/** Deletes the pictures and thumbnails of a genre whose scenes were renamed or removed. */
+export async function removeStrays(pictures) {
+  for (const wanted of [pictures.map(pictureFile), pictures.map(thumbnailFile)]) {
+    const folder = path.dirname(wanted[0]);
+    const present = (await readdir(folder)).map((name) => path.join(folder, name));
+    await Promise.all(present.filter((file) => !wanted.includes(file)).map((file) => rm(file)));
+  }
 }

@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 import sharp from 'sharp';
-import { clamp, times } from './core/geometry';
+import { clamp, radians, times } from './core/geometry';
 
 const HUE_BINS = 12;
 
@@ -13,10 +13,10 @@ function mean(pixels, weigh = () => 1) {
   return colord({ r: channel('r'), g: channel('g'), b: channel('b') });
 }
 
-/** The hue that stands out: vivid, and unlike the picture as a whole. */
+/** The hue that stands out: vivid, bright, and unlike the picture as a whole. */
 function standout(pixels, average) {
-  const { r, g, b } = average.toRgb();
-  const weigh = (pixel) => 1 + (chroma(pixel) * Math.hypot(pixel.r - r, pixel.g - g, pixel.b - b)) ** 2;
+  const contrast = (pixel) => 1.15 - Math.cos(radians(colord(pixel).hue() - average.hue()));
+  const weigh = (pixel) => 1 + chroma(pixel) ** 3 * colord(pixel).brightness() ** 2 * contrast(pixel);
   const bins = times(HUE_BINS, () => []);
   pixels.forEach((pixel) => bins[Math.floor((colord(pixel).hue() * HUE_BINS) / 360) % HUE_BINS].push(pixel));
   const [strongest] = bins.sort((one, other) => total(other.map(weigh)) - total(one.map(weigh)));
@@ -37,7 +37,7 @@ export async function skinColours(image) {
   const keyLightness = average.brightness() > 0.62 ? 88 + ground.l / 12 : 10 + ground.l / 5;
   return {
     keyColor: colord({ h: ground.h, s: clamp(ground.s * 1.2, 25, 70), l: keyLightness }).toHex(),
-    accentColor: colord({ h: accent.h, s: clamp(accent.s, 60, 92), l: clamp(accent.l, 46, 68) }).toHex(),
+    accentColor: colord({ h: accent.h, s: clamp(accent.s, 45, 90), l: clamp(accent.l, 48, 68) }).toHex(),
     averageColor: average.toHex(),
   };
 }

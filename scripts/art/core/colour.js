@@ -19,7 +19,7 @@ function blend(from, to, t) {
 export function resolveColour(colour, light) {
   if (typeof colour === 'function') return colour(light);
   if (typeof colour === 'number') return ramp(light.land, colour)(light);
-  if (colour.startsWith('#')) return colour;
+  if (/^#[\da-f]{3,8}$/.test(colour)) return colour;
   const named = { glow: light.glow, haze: light.sky.at(-1), sky: light.sky[0] }[colour];
   if (!named) throw new Error(`"${colour}" is not a colour`);
   return named;

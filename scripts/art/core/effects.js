@@ -19,8 +19,6 @@ const under = (...names) =>
 
 /** The filters that a style can name, innermost first. Each is a pass over the picture, so use them sparingly. */
 export const EFFECTS = {
-  /** Closes gaps narrower than twice the radius. */
-  seal: (radius) => ['dilate', 'erode'].map((operator) => element('feMorphology', { operator, radius })),
   /** Washes a colour over the drawing, as air and distance do. */
   tint: ([colour, amount]) => [flood(colour, amount), composite('atop', 'SourceGraphic')],
   /** Lights the edge that faces away from the offset. */

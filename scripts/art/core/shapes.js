@@ -3,7 +3,7 @@ import { halo } from './colour';
 
 /*
  * A drawing is a shape, a list of drawings, or a function from a random source to a drawing.
- * Beside SVG's attributes, a style takes `clip` and `mask` (drawings), `blend` and the filters of effects.js.
+ * Beside SVG's attributes, a style takes `clip` (shapes), `blend` and the filters of effects.js.
  */
 
 export const element = (tag, style, children) => ({ tag, style, children });

@@ -4,7 +4,7 @@ import { EFFECTS } from './effects';
 import { createRandom } from './random';
 import { element, group, markup } from './shapes';
 
-const PAINTED = new Set(['fill', 'stroke', 'color', 'stop-color', 'flood-color']);
+const PAINTED = new Set(['fill', 'stroke', 'stop-color', 'flood-color']);
 const EVERYWHERE = { x: -3000, y: -3000, width: 7000, height: 7000 };
 
 /** Writes a scene's layers as an SVG document. Each layer has its own random source, seeded by its place. */
@@ -32,9 +32,8 @@ export function toSvg({ layers, light }, seed) {
   function attribute([name, value]) {
     if (PAINTED.has(name)) return ` ${name}="${paint(value)}"`;
     if (name === 'clip') return ` clip-path="${url('clipPath', {}, value)}"`;
-    if (name === 'mask')
-      return ` mask="${url('mask', { maskUnits: 'userSpaceOnUse', ...EVERYWHERE }, value)}"`;
     if (name === 'blend') return ` style="mix-blend-mode:${value}"`;
+    if (String(value).includes('NaN')) throw new Error(`${seed} has a ${name} that is not a number`);
     return ` ${name}="${typeof value === 'number' ? +value.toFixed(3) : value}"`;
   }
 

@@ -30,8 +30,11 @@ export const GENRES = Object.keys(SCENES);
 
 const slug = (name) => name.toLowerCase().replaceAll(' ', '-');
 
+/** A genre's pictures: the free one, then the rest by name. */
 export const picturesOf = (genre) =>
-  SCENES[genre].map((scene) => ({ ...scene, genre, id: `${genre}/${slug(scene.name)}` }));
+  SCENES[genre]
+    .map((scene) => ({ ...scene, genre, id: `${genre}/${slug(scene.name)}` }))
+    .sort((one, other) => other.free - one.free || one.name.localeCompare(other.name, 'en'));
 
 /** The pictures that a list of genres and picture ids names. */
 export const selectPictures = (names) =>

@@ -1,0 +1,4 @@
+import { designs } from './designs';
+import { paintings } from './paintings';
+
+export const art = [...designs, ...paintings];

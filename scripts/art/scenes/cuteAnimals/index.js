@@ -1,0 +1,5 @@
+import { bedtime } from './bedtime';
+import { indoors } from './indoors';
+import { outdoors } from './outdoors';
+
+export const cuteAnimals = [...bedtime, ...indoors, ...outdoors];

@@ -1,0 +1,4 @@
+import { voyages } from './voyages';
+import { worlds } from './worlds';
+
+export const sciFi = [...voyages, ...worlds];
