@@ -1,4 +1,12 @@
-import { HEADER_BYTES, MAGIC, NAME_BYTES, ROW_BYTES, TYPES } from '../../src/typing/suggestions/container';
+import { createHash } from 'node:crypto';
+import {
+  DIGEST_BYTES,
+  HEADER_BYTES,
+  MAGIC,
+  NAME_BYTES,
+  ROW_BYTES,
+  TYPES,
+} from '../../src/typing/suggestions/container';
 
 const aligned = (size) => Math.ceil(size / 4) * 4;
 
@@ -13,7 +21,8 @@ function writeName(file, name, at) {
 export function writeContainer(format, sections) {
   const entries = Object.entries(sections);
   let offset = HEADER_BYTES + entries.length * ROW_BYTES;
-  const file = Buffer.alloc(entries.reduce((size, [, array]) => size + aligned(array.byteLength), offset));
+  const end = entries.reduce((size, [, array]) => size + aligned(array.byteLength), offset);
+  const file = Buffer.alloc(end + DIGEST_BYTES);
   file.writeUInt32LE(MAGIC, 0);
   file.writeUInt32LE(file.length, 4);
   file.writeUInt32LE(entries.length, 8);
@@ -30,5 +39,6 @@ export function writeContainer(format, sections) {
     file.set(new Uint8Array(array.buffer, array.byteOffset, array.byteLength), offset);
     offset += aligned(array.byteLength);
   });
+  file.set(createHash('sha256').update(file.subarray(0, end)).digest(), end);
   return new Uint8Array(file.buffer, file.byteOffset, file.length);
 }

@@ -9,5 +9,10 @@ const FILES = {
   zhuyin: () => require('../../../assets/dictionaries/zhuyin.bin'),
 };
 
+function sha256(bytes) {
+  const { CryptoDigestAlgorithm, digest } = require('expo-crypto');
+  return digest(CryptoDigestAlgorithm.SHA256, bytes);
+}
+
 export const createAppDictionaries = ({ notices }) =>
-  createDictionaries({ notices, read: (name) => readAsset(Asset.fromModule(FILES[name]())) });
+  createDictionaries({ notices, sha256, read: (name) => readAsset(Asset.fromModule(FILES[name]())) });

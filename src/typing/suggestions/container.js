@@ -2,10 +2,12 @@
 //   header    magic, file size, section count (a little-endian uint32 each), format name
 //   table     a section: name, type, byte offset, element count
 //   sections  each aligned to four bytes
+//   digest    the SHA-256 of everything before it, which the dictionaries service checks
 export const MAGIC = 0x54434944;
 export const NAME_BYTES = 24;
 export const HEADER_BYTES = 12 + NAME_BYTES;
 export const ROW_BYTES = NAME_BYTES + 12;
+export const DIGEST_BYTES = 32;
 export const TYPES = [Uint8Array, Int8Array, Uint16Array, Int16Array, Uint32Array, Int32Array, Float32Array];
 
 const readName = (bytes, at) =>

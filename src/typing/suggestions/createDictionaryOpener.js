@@ -1,3 +1,5 @@
+export const DAMAGED = 'The dictionary is damaged. You can still type; reinstall the app to repair it.';
+
 /**
  * Returns `connect(context)`, which gives a composer `{ get, prepare }` for one dictionary.
  * `open(bytes)` runs once for the life of the bytes; if it throws, the user is told and `get` gives null.
@@ -14,7 +16,7 @@ export function createDictionaryOpener(name, open) {
           opened.set(bytes, open(bytes));
         } catch {
           opened.set(bytes, null);
-          notices.post('The dictionary is damaged. You can still type; reinstall the app to repair it.');
+          notices.post(DAMAGED);
         }
       }
       return opened.get(bytes);

@@ -1,10 +1,8 @@
 import { collectNotices } from '../../../../test/createTestServices';
-import { createFileDictionaries } from '../../../../test/fileDictionaries';
+import { createFileDictionaries, createLoadingDictionaries } from '../../../../test/fileDictionaries';
 import { withPhone } from '../../../../scripts/replay/replay';
-import { createDictionaries } from '../../../services/dictionaries/createDictionaries';
 
 const model = createFileDictionaries().get('english');
-const reading = (read, notices = { post() {} }) => ({ dictionaries: createDictionaries({ read, notices }) });
 
 test('keys work before the model has loaded, and the strip fills when it arrives', async () => {
   let arrive;
@@ -16,27 +14,30 @@ test('keys work before the model has loaded, and the strip fills when it arrives
       arrive(model);
       expect((await phone.result()).suggestions).toContain('tomorrow');
     },
-    reading(() => arrival),
+    { dictionaries: createLoadingDictionaries(() => arrival) },
   );
 });
 
-test('keys work when the model cannot be read, and the user is told once', async () => {
-  const post = jest.fn();
-  const overrides = reading(() => Promise.reject(new Error('unreadable')), { post });
-  const steps = [{ type: 'teh ' }, { focus: {} }, { type: 'teh end' }];
-  expect(await withPhone({ steps }, (phone) => phone.result(), overrides)).toMatchObject({
-    text: 'teh end‸',
-  });
-  expect(post.mock.calls).toEqual([[expect.stringContaining('could not be loaded')]]);
+test('keys work when the model cannot be read, the user is told once, and it is tried again', async () => {
+  let isReadable = false;
+  const dictionaries = createLoadingDictionaries(async () =>
+    isReadable ? model : Promise.reject(new Error('busy')),
+  );
+  async function look(phone) {
+    expect((await phone.result()).text).toBe('teh end‸');
+    isReadable = true;
+    await phone.run({ focus: {} }, { type: 'teh ' });
+    expect((await phone.result()).text).toBe('the ‸');
+  }
+  await withPhone({ steps: [{ focus: {} }, { type: 'teh end' }] }, look, { dictionaries });
+  expect(dictionaries.messages).toEqual([expect.stringContaining('could not be loaded')]);
 });
 
-test('keys work when the model is cut short, and the user is told', async () => {
-  await withPhone(
-    { steps: [{ type: 'teh end' }] },
-    async (phone) => {
-      expect(await phone.result()).toMatchObject({ text: 'teh end‸', suggestions: [] });
-      expect(collectNotices(phone.services)).toEqual([expect.stringContaining('damaged')]);
-    },
-    reading(async () => model.subarray(0, 100000)),
-  );
+test('keys work when the file is of another format, and the user is told', async () => {
+  const dictionaries = createLoadingDictionaries(() => createFileDictionaries().load('pinyin'));
+  async function look(phone) {
+    expect(await phone.result()).toMatchObject({ text: 'teh end‸', suggestions: [] });
+    expect(collectNotices(phone.services)).toEqual([expect.stringContaining('damaged')]);
+  }
+  await withPhone({ steps: [{ type: 'teh end' }] }, look, { dictionaries });
 });
