@@ -1,17 +1,18 @@
 import { startPhone } from '../scripts/replay/phone';
 import { parseScenario, parseStep } from '../scripts/replay/scenarioSchema';
 import { createStepRunner } from '../scripts/replay/steps';
-import { createTestStorage } from './createTestServices';
+import { collectNotices, createTestStorage } from './createTestServices';
 
 const LETTERS = 'qzxvmarker';
 const DIGITS = '7391864205';
 const LOGS = ['log', 'info', 'warn', 'error', 'debug'];
 
-/** Types and copies the marker in a field, goes on elsewhere, and gives all that was stored or logged. */
+/** Types and copies the marker in a field, goes on elsewhere, and gives all that was stored, announced or logged. */
 async function tracesOf(field, marker, { copy = { copy: marker }, ...scenario } = {}) {
   const logs = LOGS.map((name) => jest.spyOn(console, name));
   const storage = await createTestStorage();
   const phone = await startPhone(parseScenario({ field, ...scenario }), storage);
+  const notices = collectNotices(phone.services);
   const runStep = createStepRunner(phone);
   const gap = marker === DIGITS ? '' : ' ';
   const steps = [
@@ -22,17 +23,23 @@ async function tracesOf(field, marker, { copy = { copy: marker }, ...scenario } 
     { focus: {} },
     { type: ' after ' },
     { restart: true },
+    { wait: 60000 },
   ];
   for (const step of steps) await runStep(parseStep(step));
   await phone.stop();
 
   const logged = logs.flatMap((log) => log.mock.calls);
   logs.forEach((log) => log.mockRestore());
-  return storage.connection.kill().toString('latin1') + JSON.stringify([[...storage.keyValue.items], logged]);
+  return (
+    storage.connection.kill().toString('latin1') +
+    JSON.stringify([[...storage.keyValue.items], notices, logged])
+  );
 }
 
-test('an ordinary field does leave its words in storage', async () => {
-  expect(await tracesOf({}, LETTERS, { copy: null })).toContain(LETTERS);
+test('an ordinary field leaves its words and its copies in storage, so the search can see them', async () => {
+  const traces = await tracesOf({}, LETTERS, { copy: { copy: DIGITS } });
+  expect(traces).toContain(LETTERS);
+  expect(traces).toContain(DIGITS);
 });
 
 test.each([
