@@ -6,7 +6,7 @@ import { train } from './train';
 
 const OUTPUT = join(__dirname, '../../assets/dictionaries/english.bin');
 const MAX_BYTES = 8e6;
-const SIZES = { classes: 80, bigrams: 355000, trigrams: 590000 };
+const SIZES = { classes: 80, bigrams: 355000, trigrams: 575000 };
 
 const [folder, scowlFolder = '/usr/share/dict/scowl'] = process.argv.slice(2);
 if (!folder) {

@@ -8,6 +8,8 @@ import { readLines, readOwnLines } from './readLines';
 const BRITISH_LISTS =
   /^(british|british_z|british_variant_1|canadian)-(words|upper)\.(10|20|35|40|50|55|60)$/;
 const BRITISH_SHARE = 0.03;
+const COMMON_NAME = 1500;
+const POSSESSIVE_SHARE = 0.04;
 const TO_AMERICAN = [
   [/our/, 'or'],
   [/([iy])s(e|ing|ation)/, '$1z$2'],
@@ -66,6 +68,10 @@ export function readLexicon(folder, scowlFolder) {
     const american = TO_AMERICAN.map((rule) => words.get(fold(text).replace(...rule))).find(Boolean);
     const frequency = american ? describe(american).frequency * BRITISH_SHARE : 1;
     add(text, Math.max(1, frequency), american?.offensive ?? false);
+  }
+  for (const { text, frequency, flags } of [...words.values()].map(describe)) {
+    const isCommonName = flags === Flag.CAPITALISED && frequency >= COMMON_NAME && !text.endsWith('s');
+    if (isCommonName && !words.has(fold(`${text}'s`))) add(`${text}'s`, frequency * POSSESSIVE_SHARE, false);
   }
   return [...words.values()].map(describe).filter((word) => word.keys);
 }

@@ -15,6 +15,7 @@ describe('a space repairs', () => {
     ['two slips in a long word', 'the acomodation', 'the accommodation'],
     ['I and contractions', 'i think im sure theyre ok but i cant', "I think I'm sure they're ok but I can't"],
     ['a misplaced apostrophe', "he does'nt", "he doesn't"],
+    ['a possessive name', 'at Karens', "at Karen's"],
     ['a common name', 'in Febuary', 'in February'],
   ])('%s', async (_, typed, meant) => {
     expect(await textAfter({}, `${typed} `)).toBe(`${meant} ‸`);

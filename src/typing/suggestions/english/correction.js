@@ -1,7 +1,7 @@
 import { NO_HEAD } from './beam';
 import { Flag } from './format';
 import { fold, isCapitalised, keysOf, letterAt } from './text';
-import { CORRECTION, FORM, SLIP } from './weights';
+import { CORRECTION, SLIP } from './weights';
 
 const PRONOUN_I = /^i('(m|d|ll|ve))?$/;
 const DRAWN_OUT = /(.)\1\1$/;
@@ -16,7 +16,6 @@ function describeTyped({ lexicon, word: { text, startsSentence } }) {
   return {
     id,
     flags,
-    lacksCapital,
     // "im" and "ot" are slips far more often than they are IM and OT.
     isRealWord: id >= 0 && !(lacksCapital && text.length <= LONGEST_ABBREVIATION),
     isName: isCapitalised(text) && !startsSentence,
@@ -24,7 +23,7 @@ function describeTyped({ lexicon, word: { text, startsSentence } }) {
 }
 
 function isDeliberate({ lexicon, word: { text } }, typed) {
-  if (typed.flags & Flag.OFFENSIVE || DRAWN_OUT.test(text)) return true;
+  if (typed.flags & Flag.OFFENSIVE) return true;
   return (
     text.includes("'") && (typed.id >= 0 || (text.endsWith("'s") && lexicon.find(text.slice(0, -2)) >= 0))
   );
@@ -32,20 +31,20 @@ function isDeliberate({ lexicon, word: { text } }, typed) {
 
 function isNearMiss(meantKeys, strokes) {
   if (meantKeys.length !== strokes.length) return false;
-  return (
-    strokes.reduce((sum, { touch }, at) => sum + touch[letterAt(meantKeys, at)], 0) < CORRECTION.nearMiss
-  );
+  return strokes.every(({ touch }, at) => touch[letterAt(meantKeys, at)] < CORRECTION.nearMiss);
 }
 
-function isAllowedChange({ languageModel, context, word, keys }, typed, best, meantKeys, strokes) {
+function isAllowedChange({ languageModel, word, keys }, typed, best, meantKeys, strokes) {
   const hasApostrophe = Boolean(best.flags & Flag.APOSTROPHE);
   if (word.text.includes("'") && !hasApostrophe) return false;
   if (best.head !== NO_HEAD) {
-    const slips = best.slips - context.cost(best.head) - SLIP.missingSpace;
-    return !typed.isRealWord && !typed.isName && slips <= CORRECTION.mostSlipsInTwoWords;
+    return (
+      !typed.isRealWord && !typed.isName && best.slips <= SLIP.missingSpace + CORRECTION.mostSlipsInTwoWords
+    );
   }
   if (meantKeys === keys) return hasApostrophe;
   if (isNearMiss(meantKeys, strokes)) return true;
+  if (DRAWN_OUT.test(keys)) return false;
 
   // Anything more than a finger at the edge of a key is done to no real word, and to no name but the likes of February.
   const isCommonName =
@@ -54,24 +53,19 @@ function isAllowedChange({ languageModel, context, word, keys }, typed, best, me
   return best.slips <= CORRECTION.mostSlips + CORRECTION.mostSlipsPerLetter * keys.length;
 }
 
+function unknownPrior(typed, text) {
+  if (typed.isName) return CORRECTION.unknownName;
+  return isCapitalised(text) ? CORRECTION.unknownCapitalised : CORRECTION.unknownWord;
+}
+
 // The user may have meant a dictionary word, a word that the dictionary lacks, or the start of a longer one.
 function costAsTyped({ unknownWordCost, context, ranking, word, keys }, typed, meantKeys) {
-  const {
-    unknownName,
-    unknownCapitalised,
-    unknownWord,
-    unknownLetters,
-    unfinishedWord,
-    unfinishedPerLetter,
-  } = CORRECTION;
-  const unknown = typed.isName ? unknownName : isCapitalised(word.text) ? unknownCapitalised : unknownWord;
-  return Math.min(
-    typed.id < 0 ? Infinity : context.cost(typed.id) + (typed.lacksCapital ? FORM.missingCapitals : 0),
-    unknown + unknownLetters * unknownWordCost(keys),
-    meantKeys === keys
-      ? Infinity
-      : ranking.completionCost + unfinishedWord + unfinishedPerLetter * keys.length,
-  );
+  const asKnown =
+    typed.id < 0 ? Infinity : context.cost(typed.id) + ranking.formCost(typed.id, typed.flags, true);
+  if (meantKeys === keys && typed.isName) return asKnown;
+  const asUnknown = unknownPrior(typed, word.text) + unknownWordCost(keys);
+  const unfinished = CORRECTION.unfinishedWord + CORRECTION.unfinishedPerLetter * keys.length;
+  return Math.min(asKnown, asUnknown, meantKeys === keys ? Infinity : ranking.completionCost + unfinished);
 }
 
 /** The text that should replace the typed word at a space, or null unless that is clearly likelier. */

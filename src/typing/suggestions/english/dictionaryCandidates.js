@@ -13,11 +13,12 @@ export function offerWholeWords({ lexicon, languageModel, context, ranking }, { 
   const { nodes } = lexicon;
   const { strip, whole } = ranking;
 
+  const costOfPair = (head, id) => context.cost(head) + languageModel.after(context.last, head).cost(id);
+
   function offerWordsAt(node, head, slips) {
     for (let id = lexicon.firstWord(node), end = lexicon.endOfWordsAt(node); id < end; id++) {
       if (slips + languageModel.costAlone(id) - LISTED_REACH >= Math.max(strip.limit, whole.limit)) continue;
-      const wordsBefore = head === NO_HEAD ? context : languageModel.after(context.last, head);
-      ranking.offer(id, head, slips, wordsBefore.cost(id), true);
+      ranking.offer(id, head, slips, head === NO_HEAD ? context.cost(id) : costOfPair(head, id), true);
     }
   }
 

@@ -4,10 +4,9 @@ import { Flag, MARKER_COUNT } from './format';
 import { createShortlist, isSameCandidate } from './shortlist';
 import { soundOf } from './sound';
 import { keysOf } from './text';
-import { SLIP, STRIP } from './weights';
+import { SEARCH, SLIP, STRIP } from './weights';
 
 export const STRIP_SIZE = 3;
-const WHOLE_WORDS = 4;
 
 /**
  * Takes the candidates for one keystroke and keeps the best: for the `strip`, and as the `whole` word that the keys
@@ -15,7 +14,7 @@ const WHOLE_WORDS = 4;
  */
 export function createRanking({ lexicon, word, passed, hidden }) {
   const strip = createShortlist(STRIP_SIZE, STRIP.leastLikely);
-  const whole = createShortlist(WHOLE_WORDS, SLIP.sameSound + 1);
+  const whole = createShortlist(SEARCH.wholeWords, SEARCH.soundReach);
   // The leaders if nothing had been typed past.
   const favourites = createShortlist(2, STRIP.clearLead);
   const newWords = new Map();
@@ -52,7 +51,10 @@ export function createRanking({ lexicon, word, passed, hidden }) {
     if (repairs.length === 0 || whole.items[0].slips === 0) return;
     const sound = soundOf(keys);
     for (const { id, head, slips, rest } of repairs) {
-      if (soundOf(keysOf(spell(id))) === sound) offer(id, head, slips - SLIP.sameSound, rest, true);
+      if (soundOf(keysOf(spell(id))) !== sound) continue;
+      // Spelling by ear is one mistake, however many letters it changes.
+      const forgiven = SLIP.sameSound + SLIP.sameSoundShare * Math.max(0, slips - SLIP.respelling);
+      offer(id, head, slips - forgiven, rest, true);
     }
   }
 
@@ -78,6 +80,7 @@ export function createRanking({ lexicon, word, passed, hidden }) {
   const ranking = {
     strip,
     whole,
+    formCost,
     show,
     offer,
     favourSoundalikes,

@@ -5,8 +5,9 @@ import { readStroke } from './stroke';
 import { letterAt } from './text';
 import { SEARCH, SLIP } from './weights';
 
-// Only a cleanly typed word can stand before a missed space.
+// Only a likely, cleanly typed word can stand before a missed space.
 const HEAD_MOST_SLIPS = 2.5;
+const HEAD_MOST_COST = 13;
 const HEAD_STATES = 4;
 
 /** Keeps a beam over the dictionary and one over the learned words in step with the word being typed. */
@@ -25,7 +26,8 @@ export function createSearch(lexicon) {
       if (head !== NO_HEAD || slips > HEAD_MOST_SLIPS) continue;
       for (let id = lexicon.firstWord(node), end = lexicon.endOfWordsAt(node); id < end; id++) {
         const cost = slips + context.cost(id);
-        if (!(lexicon.flags[id] & Flag.OFFENSIVE) && (!best || cost < best.cost)) best = { id, cost };
+        if (!(lexicon.flags[id] & Flag.OFFENSIVE) && cost < (best?.cost ?? HEAD_MOST_COST))
+          best = { id, slips, cost };
       }
     }
     return best;
@@ -36,8 +38,8 @@ export function createSearch(lexicon) {
     beam.advance(lexicon.nodes, stroke);
     const [earlier, head] = [heads[at - 1], likeliestWord(beam.levels[at], context)];
     heads[at] = head;
-    if (head) beam.restart(head.id, head.cost + SLIP.missingSpace);
-    if (earlier && stroke.space < Infinity) beam.restart(earlier.id, earlier.cost + stroke.space);
+    if (head) beam.restart(head.id, head.slips + SLIP.missingSpace);
+    if (earlier && stroke.space < Infinity) beam.restart(earlier.id, earlier.slips + stroke.space);
   }
 
   function sharedStrokes({ keys, points, letterKeys, context }) {

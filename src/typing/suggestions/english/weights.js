@@ -2,13 +2,13 @@
 // something e times less likely. scripts/english/measure.js shows what a change does.
 
 export const TOUCH = {
-  spreadX: 0.34,
-  spreadY: 0.24,
+  spreadX: 0.32,
+  spreadY: 0.23,
   // A finger sometimes misses by far more than its usual spread.
-  wildMiss: 5.2,
+  wildMiss: 6,
   wildMissPerKey: 1.2,
   // One tap too few or too many on a key of several letters.
-  sameKey: 3.5,
+  sameKey: 4.8,
 };
 
 export const SLIP = {
@@ -31,9 +31,10 @@ export const SLIP = {
   distantSwap: 8.5,
   respelling: 6,
   atFirstLetter: 2,
-  sameSound: 2,
-  missingSpace: 8,
-  letterForSpace: 7,
+  sameSound: 1.6,
+  sameSoundShare: 0.3,
+  missingSpace: 7.8,
+  letterForSpace: 7.5,
 };
 
 export const FORM = {
@@ -50,17 +51,19 @@ export const FORM = {
 export const CONTEXT = { mostAgainst: 5, mostAgainstAtStart: 2.5 };
 
 export const SEARCH = {
-  width: 32,
-  spread: 12,
+  width: 44,
+  spread: 13,
   personalWidth: 8,
   personalSpread: 7,
   // How much the likeliest word below a node counts, before the word itself is known.
   lookahead: 0.55,
   completedStates: 5,
+  wholeWords: 4,
+  soundReach: 4,
 };
 
 export const STRIP = {
-  typedPast: 6,
+  typedPast: 5,
   clearLead: 3,
   repairTypedPast: 1,
   repairPerLetter: 1.5,
@@ -72,14 +75,14 @@ export const STRIP = {
 
 export const CORRECTION = {
   unknownWord: 6.6,
-  unknownLetters: 1,
+
   unknownName: 2.5,
   unknownCapitalised: 3,
   unfinishedWord: 2,
   unfinishedPerLetter: 0.6,
   margin: 0.3,
   realWordMargin: 1,
-  nearMiss: 3.8,
+  nearMiss: 4.75,
   unprovenWord: 3,
   mostSlips: 3.5,
   mostSlipsPerLetter: 1.4,
