@@ -1,9 +1,12 @@
-import { useDeferredValue } from 'react';
+import { createElement, useDeferredValue } from 'react';
+
+let Icon = null;
+const loadIcon = () => (Icon ??= require('../../components/Icon').Icon);
 
 /** An Ionicons glyph. The icon set is evaluated after the keys' first frame, not before it. */
 export function KeyboardIcon({ size = 22, ...props }) {
-  const keysAreUp = useDeferredValue(true, false);
+  // Only the first icons wait: later ones would blink whenever the toolbar changes.
+  const keysAreUp = useDeferredValue(true, Icon !== null);
   if (!keysAreUp) return null;
-  const { Icon } = require('../../components/Icon');
-  return <Icon size={size} allowFontScaling={false} {...props} />;
+  return createElement(loadIcon(), { size, allowFontScaling: false, ...props });
 }

@@ -18,7 +18,7 @@ function useHold() {
   };
 }
 
-export function Suggestion({ suggestion: { text, role }, fontSize, onLongPress, style }) {
+export function Suggestion({ suggestion: { text, role }, label = text, fontSize, onLongPress, style }) {
   const keyboard = useKeyboard();
   const palette = usePalette();
   const canForget = useKeyboardView((view) => view.canForget);
@@ -50,7 +50,7 @@ export function Suggestion({ suggestion: { text, role }, fontSize, onLongPress, 
         numberOfLines={1}
         ellipsizeMode="middle"
       >
-        {role === 'typed' ? `“${text}”` : text}
+        {label}
       </KeyboardText>
       {role === 'correction' && (
         <View testID="correction-mark" style={[styles.mark, { backgroundColor: palette.accent }]} />

@@ -9,6 +9,8 @@ const HINT_SIZE = 9;
 const WIDE_HINT_SIZE = 10.5;
 const ICON_SIZE = 23;
 const MARGIN = 4;
+// Hindi and Thai vowel signs reach far above or below the circle that they are drawn on.
+const VOWEL_SIGN = /^\p{M}/u;
 
 export const labelOf = (key, shift) => (shift === 'off' ? key.label : (key.shiftedLabel ?? key.label));
 
@@ -45,8 +47,14 @@ export function legendPlaces(key, cap, shift) {
   if (!hint) return { label: { ...centre, size, width } };
   // The label gives way just enough for a capital to clear a hint that is over it.
   const overhead = hint.stacked || face.width < 44;
-  const clear = hint.y + hint.size * 0.4 + size * 0.42 + (hint.stacked ? (face.height < 40 ? 1.6 : 3) : -1);
-  return { hint, label: { x: centre.x, y: overhead ? Math.max(centre.y, clear) : centre.y, size, width } };
+  if (!overhead) return { hint, label: { ...centre, size, width } };
+  const gap = hint.stacked ? (face.height < 40 ? 1.6 : 3) : -1;
+  const under = hint.y + hint.size * 0.4 + gap;
+  if (!VOWEL_SIGN.test(label)) {
+    return { hint, label: { x: centre.x, y: Math.max(centre.y, under + size * 0.42), size, width } };
+  }
+  const fitted = Math.min(size, (face.y + face.height - under) / 1.55);
+  return { hint, label: { x: centre.x, y: Math.max(centre.y, under + fitted * 0.78), size: fitted, width } };
 }
 
 /** Draws a key's lettering with the key's top left at the origin. */
