@@ -9,10 +9,10 @@ test('a word shrinks before it is cut', () => {
 });
 
 test('long words that start alike keep their different endings', () => {
-  const labels = ['Congratulations', 'Congratulatory', 'CONGRATULATIONS'].map(
+  const labels = ['misunderstanding', 'misunderstandings', 'CONGRATULATIONS'].map(
     (word) => fitWord(word, ROOM).label,
   );
-  expect(labels).toEqual(['Co…ratulations', 'Congratulatory', 'CO…ULATIONS']);
+  expect(labels).toEqual(['mi…erstanding', 'mi…rstandings', 'CO…ULATIONS']);
 });
 
 test('a wide strip cuts nothing', () => {
