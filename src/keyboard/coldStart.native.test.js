@@ -20,6 +20,7 @@ test('a cold start evaluates no screen, pad, other language or inactive skin', a
   await act(async () => phone.setEnvironment({ shown: false }));
   expect(phone.text()).toBe('Hi ');
 
+  expect(evaluated(/react-native-reanimated|RainbowLayer/)).toEqual([]);
   expect(evaluated(/^App\.js|^src\/(screens|navigation)\/|@react-navigation|@gorhom/)).toEqual([]);
   expect(evaluated(/^src\/pads\/|^src\/keyboard\/panels\/\w+\/|emojibase|view-shot/)).toEqual([]);
   expect(evaluated(/^src\/typing\/languages\/data\//)).toEqual(['src/typing/languages/data/en.js']);

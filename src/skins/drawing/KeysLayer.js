@@ -1,9 +1,9 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { createKeyboardPictures } from '../painting/keyboardPictures';
 import { PictureView, sendPicture } from './PictureView';
 import { useFontsVersion } from './fonts';
+import { Skia } from './skia';
 import { useStillImage } from './useStillImage';
 
 /** The background and the keys at rest. It draws when its props change, and never for a press. */

@@ -1,6 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useRef } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { glassShapes, paintGlowCuts } from '../painting/board';
@@ -9,7 +7,8 @@ import { boxOf, createKit, record } from '../painting/pen';
 import { BlendMode, TileMode } from '../painting/skiaEnums';
 import { PictureView } from './PictureView';
 import { openGif } from './gif';
-import { setDressing, setMovie, setMoviePlaying } from './movieScene';
+import { closeScene, setDressing, setMovie, setMoviePlaying } from './movieScene';
+import { Skia } from './skia';
 import { isGif } from './useStillImage';
 import { openVideo } from './video';
 
@@ -35,29 +34,34 @@ function dress(outfit, geometry, showKeys) {
 /** A GIF or a video, decoded and drawn on the UI thread. One that cannot be read leaves the fallback colour. */
 export function MovieLayer({ outfit, geometry, showKeys, playing }) {
   const view = useRef(null);
-  const stage = useSharedValue(null);
   const { uri } = outfit.background;
   const open = isGif(outfit.background) ? openGif : openVideo;
 
   useEffect(() => {
-    scheduleOnUI(setDressing, stage, {
-      nativeId: view.current.nativeId,
-      ...dress(outfit, geometry, showKeys),
-    });
-    return () => scheduleOnUI(setDressing, stage, null);
-  }, [stage, outfit, geometry, showKeys]);
+    const { nativeId } = view.current;
+    scheduleOnUI(setDressing, nativeId, dress(outfit, geometry, showKeys));
+    return () => scheduleOnUI(setDressing, nativeId, null);
+  }, [outfit, geometry, showKeys]);
 
-  useEffect(() => scheduleOnUI(setMoviePlaying, stage, playing), [stage, playing]);
+  useEffect(() => scheduleOnUI(setMoviePlaying, view.current.nativeId, playing), [playing]);
 
   useEffect(() => {
+    const { nativeId } = view.current;
     let wanted = true;
-    const start = (movie) => (wanted ? scheduleOnUI(setMovie, stage, movie) : movie?.close(movie.source, {}));
+    const start = (movie) =>
+      wanted ? scheduleOnUI(setMovie, nativeId, movie) : movie?.close(movie.source, {});
     open(uri).then(start, () => start(null));
     return () => {
       wanted = false;
-      scheduleOnUI(setMovie, stage, null);
+      scheduleOnUI(setMovie, nativeId, null);
     };
-  }, [stage, open, uri]);
+  }, [open, uri]);
+
+  // Last, because clean-ups run in the order of their effects.
+  useEffect(() => {
+    const { nativeId } = view.current;
+    return () => scheduleOnUI(closeScene, nativeId);
+  }, []);
 
   return <PictureView ref={view} width={geometry.width} height={geometry.height} top={geometry.headroom} />;
 }

@@ -1,5 +1,6 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
 import { scheduleOnUI } from 'react-native-worklets';
+
+import { SkiaPictureView } from './skia';
 
 const { SkiaViewApi } = globalThis;
 

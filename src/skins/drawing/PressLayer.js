@@ -1,6 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useRef } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { prepareEffect } from '../painting/effects';
@@ -9,6 +7,7 @@ import { paintAbovePress, paintPressedKey } from '../painting/press';
 import { PictureView } from './PictureView';
 import { useFontsVersion } from './fonts';
 import { closeScene, openScene, updateScene } from './pressScene';
+import { Skia } from './skia';
 import { useFailure } from './useFailure';
 
 const centreOf = ({ key }) => ({ x: key.x + key.width / 2, y: key.y + key.height / 2 });
@@ -26,25 +25,26 @@ function recordPresses(outfit, geometry, shift, down) {
 /** Pressed keys, popups and tap effects. It follows the store directly: a press renders no component. */
 export function PressLayer({ outfit, geometry, shift, presses, playing }) {
   const view = useRef(null);
-  const stage = useSharedValue(null);
   const guard = useFailure();
   const fontsVersion = useFontsVersion();
   const { width, height, headroom } = geometry;
 
   useEffect(() => {
     const mounted = view;
+    const { nativeId } = view.current;
     const effect = playing ? prepareEffect(Skia, outfit) : null;
-    scheduleOnUI(openScene, stage, { nativeId: view.current.nativeId, headroom, effect });
-    return () => scheduleOnUI(closeScene, stage, mounted.current !== null);
-  }, [stage, outfit, headroom, playing]);
+    scheduleOnUI(openScene, nativeId, { headroom, effect });
+    return () => scheduleOnUI(closeScene, nativeId, mounted.current !== null);
+  }, [outfit, headroom, playing]);
 
   const follow = useRef(null);
   useEffect(() => {
+    const { nativeId } = view.current;
     follow.current = (down, taps) =>
-      guard(() => scheduleOnUI(updateScene, stage, recordPresses(outfit, geometry, shift, down), taps));
+      guard(() => scheduleOnUI(updateScene, nativeId, recordPresses(outfit, geometry, shift, down), taps));
     const down = presses.getState().presses;
     if (down.length > 0) follow.current(down, []);
-  }, [stage, guard, presses, outfit, geometry, shift, fontsVersion]);
+  }, [guard, presses, outfit, geometry, shift, fontsVersion]);
 
   useEffect(() => {
     let subscribed = true;

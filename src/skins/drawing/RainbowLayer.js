@@ -1,4 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -6,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { RAINBOW_PERIOD, paintRainbow } from '../painting/caps';
 import { boxOf, record } from '../painting/pen';
 import { PictureView, sendPicture } from './PictureView';
+import { Skia } from './skia';
 
 const FLOW = {
   animationName: {

@@ -1,4 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { record } from '../painting/pen';
 import { PictureView, sendPicture } from './PictureView';
 import { fonts } from './fonts';
 import { inTurn } from './inTurn';
+import { Skia } from './skia';
 import { useFailure } from './useFailure';
 
 /** A still drawing, made by `paint(pen)` when that changes. It shows `color` until then, or while `paint` is null. */

@@ -1,12 +1,14 @@
-import { memo } from 'react';
+import { createElement, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KeysLayer } from './KeysLayer';
 import { MovieLayer } from './MovieLayer';
 import { PressLayer } from './PressLayer';
-import { RainbowLayer } from './RainbowLayer';
 import { useMotionAllowed } from './useMotionAllowed';
 import { useOutfit } from './useOutfit';
+
+// It brings Reanimated, which no other skin needs.
+const RainbowLayer = (props) => createElement(require('./RainbowLayer').RainbowLayer, props);
 
 /**
  * The live keyboard, as a stack of canvases that each repaint alone. It fills the geometry and the headroom

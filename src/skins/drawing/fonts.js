@@ -1,8 +1,8 @@
-import { Skia, loadData } from '@shopify/react-native-skia';
 import { useStore } from 'zustand';
 
 import { createFontLibrary } from '../painting/fontLibrary';
 import { scriptFontsFor } from './scriptFonts';
+import { Skia, loadData } from './skia';
 
 export const fonts = createFontLibrary({
   Skia,

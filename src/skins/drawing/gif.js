@@ -1,4 +1,4 @@
-import { Skia, loadData } from '@shopify/react-native-skia';
+import { Skia, loadData } from './skia';
 
 const FINISHED = -1;
 // Browsers slow down GIFs that ask for less than this, and GIFs are made to look right in browsers.

@@ -1,9 +1,9 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { drawCover } from '../painting/ground';
 import { showPicture } from './PictureView';
+import { scenes } from './scenes';
+import { Skia } from './skia';
 
-// Worklets, with a `stage` as in pressScene.js. A movie is { source, turn, single } and three worklets:
+// Worklets, with a scene as in pressScene.js. A movie is { source, turn, single } and three worklets:
 // nextFrame(source, reel, elapsedMs) -> a new image or null, setPlaying(source, playing) and
 // close(source, reel). `reel` is the movie's own state on the UI thread.
 
@@ -12,10 +12,10 @@ const FIRST_FRAME_MS = 3000;
 // After a stall the movie carries on from where it was, and does not race to catch up.
 const LONGEST_STEP_MS = 100;
 
-function drawFrame({ dressing, movie, reel }) {
+function drawFrame({ nativeId, dressing, movie, reel }) {
   'worklet';
   if (!dressing) return;
-  const { nativeId, size, ground, glassMask, glassPaint, cuts } = dressing;
+  const { size, ground, glassMask, glassPaint, cuts } = dressing;
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
   canvas.drawPicture(ground);
@@ -59,25 +59,40 @@ function keepPlaying(scene) {
   if (!scene.looping) tick();
 }
 
-function sceneOf(stage) {
+function sceneOf(nativeId) {
   'worklet';
-  if (!stage.get()) stage.set({ dressing: null, movie: null, reel: {}, playing: false, looping: false });
-  return stage.get();
+  if (!scenes().has(nativeId)) {
+    scenes().set(nativeId, {
+      nativeId,
+      dressing: null,
+      movie: null,
+      reel: {},
+      playing: false,
+      looping: false,
+    });
+  }
+  return scenes().get(nativeId);
+}
+
+/** Follows the last `setDressing` and `setMovie`, which release what the scene held. */
+export function closeScene(nativeId) {
+  'worklet';
+  scenes().delete(nativeId);
 }
 
 /** What the frames are drawn with, or null to release it. */
-export function setDressing(stage, dressing) {
+export function setDressing(nativeId, dressing) {
   'worklet';
-  const scene = sceneOf(stage);
+  const scene = sceneOf(nativeId);
   scene.dressing?.owned.forEach((object) => object.dispose());
   scene.dressing = dressing;
   drawFrame(scene);
 }
 
 /** The movie to play, or null to close it. */
-export function setMovie(stage, movie) {
+export function setMovie(nativeId, movie) {
   'worklet';
-  const scene = sceneOf(stage);
+  const scene = sceneOf(nativeId);
   scene.reel.frame?.dispose();
   scene.movie?.close(scene.movie.source, scene.reel);
   scene.movie = movie;
@@ -86,9 +101,9 @@ export function setMovie(stage, movie) {
   keepPlaying(scene);
 }
 
-export function setMoviePlaying(stage, playing) {
+export function setMoviePlaying(nativeId, playing) {
   'worklet';
-  const scene = sceneOf(stage);
+  const scene = sceneOf(nativeId);
   scene.playing = playing;
   keepPlaying(scene);
 }

@@ -1,10 +1,10 @@
-import { Skia } from '@shopify/react-native-skia';
-
 import { drawBurst } from '../painting/effects';
 import { showPicture } from './PictureView';
+import { scenes } from './scenes';
+import { Skia } from './skia';
 
-// Worklets. `stage` is a shared value that only the UI thread reads or writes, and whatever is handed over
-// is released there too, so no picture can be released while a frame is drawing it.
+// Worklets. Only the UI thread reads or writes a scene, and whatever is handed over is released there too,
+// so no picture can be released while a frame is drawing it.
 
 // A tap can be shorter than a frame. Its popup stays this long after the finger lifts.
 const LINGER_MS = 70;
@@ -50,9 +50,9 @@ function keepDrawing(scene) {
   if (!scene.looping) next();
 }
 
-export function openScene(stage, { nativeId, headroom, effect }) {
+export function openScene(nativeId, { headroom, effect }) {
   'worklet';
-  stage.set({
+  scenes().set(nativeId, {
     nativeId,
     headroom,
     effect,
@@ -65,9 +65,9 @@ export function openScene(stage, { nativeId, headroom, effect }) {
 }
 
 /** `pictures` is { keys, above } for the fingers now down, or null; `taps` are the keys that have just been hit. */
-export function updateScene(stage, pictures, taps) {
+export function updateScene(nativeId, pictures, taps) {
   'worklet';
-  const scene = stage.get();
+  const scene = scenes().get(nativeId);
   const now = performance.now();
   if (pictures) {
     dropPictures(scene);
@@ -81,10 +81,11 @@ export function updateScene(stage, pictures, taps) {
   keepDrawing(scene);
 }
 
-export function closeScene(stage, viewRemains) {
+export function closeScene(nativeId, viewRemains) {
   'worklet';
-  const scene = stage.get();
+  const scene = scenes().get(nativeId);
   const showing = scene.pictures !== null || scene.bursts.length > 0;
+  scenes().delete(nativeId);
   scene.closed = true;
   scene.bursts = [];
   dropPictures(scene);

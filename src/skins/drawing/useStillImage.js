@@ -1,6 +1,5 @@
-import { Skia, loadData } from '@shopify/react-native-skia';
-
 import { findPicture } from '../catalogue';
+import { Skia, loadData } from './skia';
 import { useLoaded } from './useLoaded';
 
 const loadImage = (source) =>

@@ -1,4 +1,6 @@
-import { Skia } from '@shopify/react-native-skia';
+import { Platform } from 'react-native';
+
+import { Skia } from './skia';
 
 // Skia's Android player has no clock and loops only its sound: nextImage() decodes one more frame whenever it
 // is called, until the file ends. (Its useVideo hook also releases each frame before it is drawn.) So the
@@ -6,6 +8,10 @@ import { Skia } from '@shopify/react-native-skia';
 
 // Further ahead than this, the player is still reporting its position from before the last seek.
 const STALE_MS = 300;
+
+// The player calls Image.getHardwareBuffer() unchecked. Before Android 9 that method is missing, and the Java
+// error would end the process each time the keyboard showed.
+const FIRST_API_LEVEL = 28;
 
 function nextFrame({ video, duration }, reel, elapsed) {
   'worklet';
@@ -30,8 +36,9 @@ function close({ video }) {
   video.dispose();
 }
 
-/** A muted, looping movie, as movieScene.js plays them. */
+/** A muted, looping movie, as movieScene.js plays them; null if this phone cannot play one. */
 export async function openVideo(uri) {
+  if (Platform.Version < FIRST_API_LEVEL) return null;
   const video = Skia.Video(uri);
   video.setVolume(0);
   video.setLooping(true);

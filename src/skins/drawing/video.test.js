@@ -1,5 +1,7 @@
 const Skia = { Video: jest.fn() };
-jest.doMock('@shopify/react-native-skia', () => ({ Skia }));
+const Platform = { Version: 28 };
+jest.doMock('./skia', () => ({ Skia }));
+jest.doMock('react-native', () => ({ Platform }));
 const { openVideo } = require('./video');
 
 /** Behaves as Skia's RNSkVideo.java reads: one frame a call, no clock, and a seek that leaves the time stale. */
@@ -38,6 +40,14 @@ test.each([60, 120])(
     }
   },
 );
+
+test('Android 8 never starts the player, which would crash there', async () => {
+  const version = jest.replaceProperty(Platform, 'Version', 27);
+  Skia.Video.mockClear();
+  expect(await openVideo('file:///media/clip.mp4')).toBeNull();
+  expect(Skia.Video).not.toHaveBeenCalled();
+  version.restore();
+});
 
 test('a file that the player refuses rejects, and does not throw', async () => {
   Skia.Video.mockImplementation(() => {

@@ -1,4 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
+import { Skia } from './skia';
 
 // Skia's own web player is silent but not `muted`, and browsers start only muted videos unasked.
 

@@ -5,14 +5,19 @@ const NO_WRAP = 100 * SET_SIZE;
 const BASELINE = 0.31;
 const MEDIUM = 500;
 
-function setParagraph(pen, { builder }, text, { families }, paint) {
+/** Android reports each paragraph to the garbage collector as a megabyte, so none outlives `work`. */
+function withParagraph(pen, { builder }, text, { families }, paint, work) {
   builder.reset();
   const style = { fontFamilies: families, fontSize: SET_SIZE, fontStyle: { weight: MEDIUM } };
   builder.pushStyle(style, pen.paint(paint), pen.paint({ alpha: 0 }));
   builder.addText(text);
-  const paragraph = pen.keep(builder.build());
-  paragraph.layout(NO_WRAP);
-  return paragraph;
+  const paragraph = builder.build();
+  try {
+    paragraph.layout(NO_WRAP);
+    work(paragraph);
+  } finally {
+    paragraph.dispose();
+  }
 }
 
 /** A combining mark needs something to sit on, and the zero-width non-joiner needs a sign. */
@@ -32,22 +37,20 @@ export function paintText(pen, { fonts, fontId }, typed, { x, y, size, width }, 
   const text = visibleForm(typed);
   const face = fonts.faceFor(fontId, text);
   if (!face) return;
-  const letters = setParagraph(pen, fonts, text, face, { color: ink });
-  const [line] = letters.getLineMetrics();
-  if (!line) return;
+  const set = (paint, work) => withParagraph(pen, fonts, text, face, paint, work);
+  const draw = (paragraph) => paragraph.paint(pen.canvas, 0, 0);
 
-  const inkWidth = line.width + face.lean * SET_SIZE;
-  const scale = Math.min((size * face.scale) / SET_SIZE, width / inkWidth);
-  const fitted = (scale * SET_SIZE) / face.scale;
-  const baseline = y + fitted * BASELINE - scale * SET_SIZE * face.lift;
-  pen.at({ x: x - (inkWidth * scale) / 2, y: baseline - line.baseline * scale, scale }, () => {
-    for (const stroke of outline ? outlineStrokes(fitted) : []) {
-      setParagraph(pen, fonts, text, face, { color: outline, stroke: stroke / scale }).paint(
-        pen.canvas,
-        0,
-        0,
-      );
-    }
-    letters.paint(pen.canvas, 0, 0);
+  set({ color: ink }, (letters) => {
+    const [line] = letters.getLineMetrics();
+    if (!line) return;
+    const inkWidth = line.width + face.lean * SET_SIZE;
+    const scale = Math.min((size * face.scale) / SET_SIZE, width / inkWidth);
+    const fitted = (scale * SET_SIZE) / face.scale;
+    const baseline = y + fitted * BASELINE - scale * SET_SIZE * face.lift;
+    pen.at({ x: x - (inkWidth * scale) / 2, y: baseline - line.baseline * scale, scale }, () => {
+      for (const stroke of outline ? outlineStrokes(fitted) : [])
+        set({ color: outline, stroke: stroke / scale }, draw);
+      draw(letters);
+    });
   });
 }

@@ -1,0 +1,1 @@
+export { Skia, SkiaPictureView, loadData } from '@shopify/react-native-skia';
