@@ -1,5 +1,5 @@
 // Fingers on the simulated phone.
-import { centreOf } from '../../src/typing/layouts/hitTest';
+import { centreOf, keyAt } from '../../src/typing/layouts/hitTest';
 import { letterGridOf } from '../../src/typing/layouts/letterGrid';
 import { PICKER_PRESS_MS } from '../../src/typing/touch/createFinger';
 import { FLICK_DISTANCE, SLIDE_START, SLIDE_STEP } from '../../src/typing/touch/gestures';
@@ -10,20 +10,21 @@ const FLICKS = { left: [-1, 0], up: [0, -1], right: [1, 0], down: [0, 1] };
 
 const KINDS = ['shift', 'backspace', 'space', 'enter', 'language'];
 
+function goesBy(key, name) {
+  if (name === 'symbols') return key.kind === 'layer';
+  return KINDS.includes(name) ? key.kind === name : key.label === name || key.direction === name;
+}
+
 export function createHands(phone) {
   const resting = [];
   let lastId = 0;
+  let lastKey = null;
   const geometry = () => phone.keyboard.view.getState().geometry;
 
   function keyNamed(name) {
     const { keys } = geometry();
     // On a symbol layer, "symbols" is the key in the same corner, which leads back to the letters.
-    const key =
-      name === 'symbols'
-        ? keys.findLast((one) => one.kind === 'layer')
-        : keys.find((one) =>
-            KINDS.includes(name) ? one.kind === name : one.label === name || one.direction === name,
-          );
+    const key = keys[name === 'symbols' ? 'findLast' : 'find']((one) => goesBy(one, name));
     if (!key) throw new Error(`No key "${name}" is showing.`);
     return key;
   }
@@ -36,8 +37,9 @@ export function createHands(phone) {
   function land(target) {
     const point = pointOf(target);
     lastId += 1;
+    lastKey = keyAt(geometry(), point.x, point.y);
     phone.keyboard.touchDown(lastId, point.x, point.y);
-    return { id: lastId, ...point };
+    return { id: lastId, key: lastKey, ...point };
   }
 
   /** Lands, stays for `ms`, and lifts where `destination` says. */
@@ -62,6 +64,8 @@ export function createHands(phone) {
 
   return {
     geometry,
+    /** The key that a finger last landed on. */
+    lastKey: () => lastKey,
     tap: (target) => touch(target, TOUCH_MS),
     hold: (target, choice) =>
       touch(target, PICKER_PRESS_MS + TOUCH_MS, (finger) => (choice ? choiceUnder(finger, choice) : finger)),
@@ -77,13 +81,13 @@ export function createHands(phone) {
     },
 
     down(target) {
-      resting.push({ target, ...land(target) });
+      resting.push(land(target));
       return phone.wait(TOUCH_MS);
     },
 
     up(target) {
       const moves = Array.isArray(target);
-      const index = resting.findLastIndex((finger) => moves || finger.target === target);
+      const index = resting.findLastIndex((finger) => moves || goesBy(finger.key, target));
       if (index < 0) throw new Error(`No finger is down on ${JSON.stringify(target)}.`);
       const [finger] = resting.splice(index, 1);
       const { x, y } = moves ? pointOf(target) : finger;

@@ -23,10 +23,10 @@ async function resultOf(phone) {
 }
 
 /**
- * Runs a scenario from a fresh install, and hands the phone to `use`, which may go on with `phone.run(...steps)`
+ * Runs a scenario from a fresh install, and hands the phone to `visit`, which may go on with `phone.run(...steps)`
  * and look with `phone.result()`. `overrides` are those of startPhone.
  */
-export async function withPhone(input, use, overrides) {
+export async function withPhone(input, visit, overrides) {
   const scenario = parseScenario(input);
   const storage = idleStorage.pop() ?? (await createTestStorage());
   let phone;
@@ -38,7 +38,7 @@ export async function withPhone(input, use, overrides) {
       for (const step of steps) await runStep(parseStep(step));
     };
     for (const step of scenario.steps) await runStep(step);
-    return await use(phone);
+    return await visit(phone);
   } finally {
     await phone?.stop();
     await storage.reset();

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { key, textAfter } from '../../test/typing';
 import { replay } from './replay';
 
 test('the command answers every line, with an error for each that cannot run', () => {
@@ -41,4 +42,22 @@ test('a scenario leaves nothing for the next', async () => {
     steps: [{ type: 'quixl ' }, { copy: 'x' }, { key: 'language' }],
   });
   expect(await replay({})).toMatchObject({ text: '‸', language: 'en', learned: [], clips: [] });
+});
+
+test('a key names the finger that landed on it by a point', async () => {
+  expect(await textAfter({}, { down: [0.5, 0.5] }, { up: 'q' })).toBe('q‸');
+});
+
+test('typing on 12 keys does not join a cycle that another step began', async () => {
+  expect(await textAfter({ layouts: { en: '12key' } }, key('abc'), 'a')).toBe('aa‸');
+});
+
+test('a date without a time is local midnight', async () => {
+  expect(await textAfter({ now: '2027-01-05' }, { snippet: '{weekday} {time}' })).toBe('Tuesday 00:00‸');
+});
+
+test('reports that a restart cut off do not hold up later ones', async () => {
+  const field = { app: 'late', type: 'password' };
+  const steps = ['abc', { restart: true }, { select: [0, 2] }, { wait: 500 }, key('backspace')];
+  expect(await textAfter({ field }, ...steps)).toBe('‸c');
 });

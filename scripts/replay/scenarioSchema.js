@@ -59,6 +59,8 @@ const Scenario = v.object({
     v.pipe(
       v.string(),
       v.check((now) => !Number.isNaN(Date.parse(now)), 'is not a date and time'),
+      // A date alone would be read as midnight in UTC.
+      v.transform((now) => now.replace(/^\d{4}-\d\d-\d\d$/, '$&T00:00')),
     ),
     '2027-01-04T09:05:00',
   ),

@@ -1,4 +1,4 @@
-import { TAP_MS, createHands } from './hands';
+import { TAP_MS, TOUCH_MS, createHands } from './hands';
 import { parseMarked } from './markedText';
 import { stepName } from './scenarioSchema';
 import { createTyper } from './typeText';
@@ -34,11 +34,17 @@ export function createStepRunner(phone) {
     flick: ({ flick, to }) => hands.flick(flick, to),
     slide: ({ slide }) => hands.slide(slide),
     wait: ({ wait }) => phone.wait(wait),
+    async pick({ pick }) {
+      phone.keyboard.holdStrip(true);
+      await phone.wait(TOUCH_MS);
+      phone.keyboard.pick(pick);
+      phone.keyboard.holdStrip(false);
+      await phone.wait(TAP_MS - TOUCH_MS);
+    },
   };
 
   // These take as long as a tap.
   const events = {
-    pick: ({ pick }) => phone.keyboard.pick(pick),
     forget: ({ forget }) => phone.keyboard.forget(forget),
     insert: ({ insert }) => phone.keyboard.insert(insert),
     snippet: async ({ snippet }) =>

@@ -13,7 +13,6 @@ const MOST_KANA_FORMS = 3;
 export function createTyper(phone, hands) {
   const view = () => phone.keyboard.view.getState();
   const characterKeys = () => hands.geometry().keys.filter((key) => key.kind === 'character');
-  let lastCycled = null;
 
   function definition() {
     const code = view().language;
@@ -33,14 +32,13 @@ export function createTyper(phone, hands) {
   async function armShift() {
     if (view().shift !== 'off') return;
     // An earlier tap on shift must not make this one a double tap.
-    await phone.wait(DOUBLE_TAP_MS);
+    if (hands.lastKey()?.kind === 'shift') await phone.wait(DOUBLE_TAP_MS);
     await hands.tap('shift');
   }
 
   async function cycleTo(key, index) {
-    if (lastCycled === key) await phone.wait(MULTI_TAP_MS);
+    if (hands.lastKey() === key) await phone.wait(MULTI_TAP_MS);
     for (let tap = 0; tap <= index; tap += 1) await hands.tap(key);
-    return key;
   }
 
   /** The gesture on `key` that gives the character, where `as` tells what shift makes of the key's texts. */
@@ -64,7 +62,7 @@ export function createTyper(phone, hands) {
         const gesture = gestureOn(key, character, shifted, mayHold);
         if (!gesture) continue;
         if (shifted) await armShift();
-        lastCycled = await gesture();
+        await gesture();
         return true;
       }
     }
@@ -79,7 +77,7 @@ export function createTyper(phone, hands) {
       : character.normalize('NFD')[0];
     if (!voicingKey || !(await typeOnThisLayer(plain, false))) return false;
     for (let tap = 0; tap < MOST_KANA_FORMS; tap += 1) {
-      lastCycled = await hands.tap(voicingKey);
+      await hands.tap(voicingKey);
       const { text, start } = phone.simulation.state();
       if (text[start - 1] === character) return true;
     }
@@ -101,8 +99,8 @@ export function createTyper(phone, hands) {
 
   return async function typeText(text) {
     for (const character of text) {
-      if (NAMED[character]) lastCycled = await hands.tap(NAMED[character]);
-      else await typeCharacter(asTyped(character, definition()));
+      if (NAMED[character]) await hands.tap(NAMED[character]);
+      else await typeCharacter(asTyped(character, hands.geometry()));
     }
     await showLayer('letters');
   };
