@@ -7,11 +7,8 @@ export function touchesOn(keyboard) {
     const { x, y, width, height } = keys.find((key) =>
       label === ' ' ? key.kind === 'space' : key.label === label,
     );
-    return {
-      nativeEvent: {
-        changedTouches: [{ identifier, pageX: x + width / 2, pageY: headroom + y + height / 2 }],
-      },
-    };
+    const touches = [{ identifier, pageX: x + width / 2, pageY: headroom + y + height / 2 }];
+    return { nativeEvent: { changedTouches: touches, touches } };
   }
 
   const touch = (type, event, target = screen.getByTestId('keyboard')) =>

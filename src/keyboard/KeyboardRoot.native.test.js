@@ -67,6 +67,23 @@ test('a finger that lands while another is on the toolbar still types', async ()
   expect(phone.text()).toBe('hey');
 });
 
+test('a finger whose toolbar button unmounts under the other finger is lifted, not held for ever', async () => {
+  await open();
+  await type('he');
+  const nextFrame = () => act(() => new Promise(requestAnimationFrame));
+  const { nativeEvent } = finger(1, 'y');
+  const target = { isConnected: true };
+  const touches = [{ identifier: 0 }, ...nativeEvent.touches];
+  await touch('touchStart', { target, nativeEvent: { ...nativeEvent, touches } }, button('Show tools'));
+  await nextFrame();
+  expect(phone.text()).toBe('he');
+
+  target.isConnected = false;
+  await nextFrame();
+  expect(phone.text()).toBe('hey');
+  expect(keyboard.presses.getState().presses).toEqual([]);
+});
+
 test('TalkBack offers a key’s long-press choices as actions', async () => {
   await open(LOWER_CASE, { touchExploration: true });
   const key = screen.getByLabelText('e');

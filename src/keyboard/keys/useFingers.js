@@ -16,6 +16,8 @@ export function useFingers(keyboard) {
       move: (id, x, y) => down.has(id) && keyboard.touchMove(id, x, y),
       up: (id, x, y, time) => down.delete(id) && keyboard.touchUp(id, x, y, time),
       cancel,
+      any: () => down.size > 0,
+      liftAll: () => down.forEach((id) => down.delete(id) && keyboard.touchUp(id)),
       cancelAll: () => down.forEach(cancel),
     };
   }, [keyboard]);

@@ -11,6 +11,16 @@ export const KEY_PAD_PROPS = {
 };
 
 /**
+ * React drops touches whose view has unmounted, as a toolbar button does when the strip changes. The lift of a
+ * finger that came through that button would never arrive, and a held backspace would go on deleting.
+ */
+function liftWhenGone(fingers, target) {
+  if (!fingers.any()) return;
+  if (target.isConnected) requestAnimationFrame(() => liftWhenGone(fingers, target));
+  else fingers.liftAll();
+}
+
+/**
  * Props for the view that holds the whole keyboard.
  * Android sends every finger to the first finger's view, which may be a toolbar button. So touches are read here,
  * where all of them bubble, and by page position, since `locationX` is relative to that first view.
@@ -33,6 +43,7 @@ export function useKeyTouches({ keyboard, geometry, accepts }) {
       // Fabric measures synchronously.
       view.current.measure((_x, _y, width, _height, left, top) => (box.current = { left, top, width }));
       eachFinger(event, (id, x, y, time) => accepts(x, y) && fingers.down(id, x, y, time));
+      if (event.nativeEvent.touches.length > 1) liftWhenGone(fingers, event.target);
     },
     onTouchMove: (event) => eachFinger(event, fingers.move),
     onTouchEnd: (event) => eachFinger(event, fingers.up),
