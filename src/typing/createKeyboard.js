@@ -15,7 +15,7 @@ export function createKeyboard({ host, clock, services, feedback = () => {} }) {
   const { board, shift } = session;
   const display = createView(session);
   const typist = createTypist({ clock, session, board, shift, onStroke });
-  const keys = createKeyActions({ host, board, shift, typist, feedback, switchLanguage });
+  const keys = createKeyActions({ host, session, typist, feedback, switchLanguage });
   const touches = createTouches({ clock, keys, onChange: publish });
   const repeats = new Set();
 
@@ -50,6 +50,7 @@ export function createKeyboard({ host, clock, services, feedback = () => {} }) {
       session.settle();
       typist.interrupt();
       shift.recompute();
+      touches.reviewShift();
     }
     resuggest();
   }
@@ -77,7 +78,7 @@ export function createKeyboard({ host, clock, services, feedback = () => {} }) {
   function putAway() {
     touches.cancelAll();
     repeats.forEach((stop) => stop());
-    session.settle('hide');
+    session.settle();
     typist.interrupt();
     board.showLetters();
     display.holdStrip(false);
@@ -137,7 +138,10 @@ export function createKeyboard({ host, clock, services, feedback = () => {} }) {
     }),
 
     pick: published(typist.pick),
-    holdStrip: published(display.holdStrip),
+    holdStrip: published((held) => {
+      if (held) session.field.catchUp();
+      display.holdStrip(held);
+    }),
     forget(text) {
       session.composer.forget(text);
       resuggest();

@@ -4,6 +4,7 @@ import { NO_FIELD, traitsOf } from './field/fieldTraits';
 import { privacyOf } from './field/privacy';
 import { wantsCapital } from './keys/capitals';
 import { createShift } from './keys/shift';
+import { QWERTY } from './languages/rows';
 import { createBoard } from './layouts/createBoard';
 import { letterGridOf } from './layouts/letterGrid';
 
@@ -40,14 +41,20 @@ export function createSession({ host, clock, services, onSync, onRefresh }) {
     };
   }
 
-  function settle(reason) {
-    session.composer?.settle(reason);
+  function settle() {
+    session.composer?.settle();
     session.field?.send();
+  }
+
+  /** Latin keys spell an email address as they are, where Telex, romaji or Pinyin would rewrite it. */
+  function composes({ rows }) {
+    const { traits } = session;
+    return traits.composes && !(traits.variant === 'email' && rows?.[0] === QWERTY[0]);
   }
 
   function openComposerForBoard() {
     composerDefinition = board.definition();
-    session.composer = openComposer(session.traits.composes ? composerDefinition.composer : null, {
+    session.composer = openComposer(composes(composerDefinition) ? composerDefinition.composer : null, {
       field: session.field,
       clock,
       dictionaries: services.dictionaries,
@@ -77,7 +84,7 @@ export function createSession({ host, clock, services, onSync, onRefresh }) {
   }
 
   function openField(description, environment = session.environment) {
-    settle('field');
+    settle();
     session.field?.close();
     Object.assign(session, { description, traits: traitsOf(description), composer: null });
     configure(environment);

@@ -5,10 +5,11 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 const REACH = 64;
 const FIRST_COMBINING = 0x300;
 const NEWLINE = 10;
-// From Hebrew to Lao, vowel signs and tone marks have keys of their own.
-const SEPARATELY_TYPED = /[\u0590-\u0eff]$/;
+// From Hebrew to Lao, vowel signs and tone marks have keys of their own, as does the Persian half space.
+const SEPARATELY_TYPED = /[\u0590-\u0eff\u200c]$/;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const LETTER = /\p{L}/u;
+const DIGIT = /\p{N}/u;
 
 /** The last `units` of a text, without half an emoji at the cut. */
 export const tailOf = (text, units) => text.slice(-units).replace(/^[\udc00-\udfff]/, '');
@@ -25,8 +26,9 @@ export const firstCharacterLength = (text) => splitGraphemes(text.slice(0, REACH
 export const backspaceLength = (text) =>
   SEPARATELY_TYPED.test(text.slice(-1)) ? 1 : lastCharacterLength(text);
 
-/** A line runs the way of its first letter. Null when it has none. */
+/** A line runs the way of its first letter. Numbers run left to right in every script. Null with neither. */
 export function runsRightToLeft(line) {
   const letter = LETTER.exec(line);
-  return letter && RIGHT_TO_LEFT.test(letter[0]);
+  if (letter) return RIGHT_TO_LEFT.test(letter[0]);
+  return DIGIT.test(line) ? false : null;
 }

@@ -19,10 +19,18 @@ export function createConnection({ host, clock, mirror, fieldId, readable, onSyn
   // A read that gets no answer can block for seconds, so an app that gave none is asked only after a surprise.
   let answers = readable;
 
+  function forgetText() {
+    // The app keeps a composition open wherever the cursor goes, and the next key would replace it.
+    if (mirror.composing) batch.push({ op: 'finish' });
+    mirror.reset(mirror.start, mirror.end);
+  }
+
   function takeAnswer(answer, reach) {
     const changed = answer ? !mirror.agreesWith(answer) : surprised;
+    // A read tells no position, so a change that it finds first leaves that to the report.
+    if (changed && !surprised) mirror.place(-1, -1);
     if (answer) mirror.adopt(answer, reach);
-    else if (changed) mirror.reset(mirror.start, mirror.end);
+    else if (changed) forgetText();
     answers = Boolean(answer);
     surprised = false;
     onSync(changed);
@@ -52,6 +60,16 @@ export function createConnection({ host, clock, mirror, fieldId, readable, onSyn
     read();
   }
 
+  /** A report that matches no edit. Where nothing can be read, it is all that there is to judge by. */
+  function takeUnexpected(start, end, lostSpan) {
+    const moved = start !== mirror.start || end !== mirror.end;
+    // Keys typed at an unknown position could not say what report to expect.
+    const followsKeys = mirror.start < 0 && mirror.before !== '' && start === end;
+    if (!answers && followsKeys) mirror.place(start, end);
+    else if (moved || (!answers && lostSpan)) takeSurprise(start, end);
+    else if (answers) read();
+  }
+
   const connection = {
     /** The app has ended a composition and shown none since, although its text may still stand there. */
     spanLost: false,
@@ -60,6 +78,11 @@ export function createConnection({ host, clock, mirror, fieldId, readable, onSyn
     trustsPosition: () => mirror.start >= 0 && reports.trustsPosition(),
     queue: (...edits) => batch.push(...edits),
     read,
+
+    /** A finger has landed. What a slow app has not reported yet can be read before it lifts. */
+    catchUp() {
+      if (answers && reports.mayLagBehind()) read();
+    },
 
     send() {
       if (batch.length === 0) return;
@@ -78,8 +101,8 @@ export function createConnection({ host, clock, mirror, fieldId, readable, onSyn
       const outcome = reports.match({ start: from, end: to });
       const lostSpan = composingStart < 0 && mirror.composing !== '' && (outcome?.composing ?? true);
       if (lostSpan || composingStart >= 0) connection.spanLost = lostSpan;
-      if (!outcome && (from !== mirror.start || to !== mirror.end)) takeSurprise(from, to);
-      else if (answers && (lostSpan || !outcome)) read();
+      if (!outcome) takeUnexpected(from, to, lostSpan);
+      else if (answers && lostSpan) read();
     },
 
     /** The app has restarted the same field, which ends any composition and may have replaced the text. */

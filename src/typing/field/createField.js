@@ -7,6 +7,14 @@ const GUARD_CONTEXT = 16;
 const DELETE_KEY = { op: 'key', code: KeyCode.DEL };
 const commitEdit = (text) => ({ op: 'commit', text });
 
+/** A field that turns what is typed into capitals still holds the text that was meant. */
+function guardEdit(before, then, otherwise) {
+  const guard = { op: 'guard', before, then, otherwise };
+  const capitals = before.toUpperCase();
+  if (capitals === before || capitals.length !== before.length) return guard;
+  return { ...guard, otherwise: [{ ...guard, before: capitals }] };
+}
+
 function newPart(text, previous) {
   let shared = 0;
   while (shared < previous.length && text[shared] === previous[shared]) shared += 1;
@@ -23,7 +31,7 @@ export function createField({ host, clock, description, traits, readable, onSync
 
   /** A late report leaves the mirror stale, so an edit that relies on it is checked against the real text. */
   function queueGuarded(before, then, otherwise) {
-    if (connection.answersReads()) connection.queue({ op: 'guard', before, then, otherwise });
+    if (connection.answersReads()) connection.queue(guardEdit(before, then, otherwise));
     else connection.queue(...then);
   }
 
@@ -33,7 +41,8 @@ export function createField({ host, clock, description, traits, readable, onSync
     if (composing && connection.spanLost) {
       const finish = { op: 'finish' };
       const remove = { op: 'delete', before: composing.length, after: 0 };
-      queueGuarded(composing, [finish, remove, edit], [finish, { op, text: newPart(text, composing) }]);
+      const standing = mirror.before.slice(-composing.length);
+      queueGuarded(standing, [finish, remove, edit], [finish, { op, text: newPart(text, composing) }]);
     } else {
       connection.queue(edit);
     }
@@ -114,7 +123,7 @@ export function createField({ host, clock, description, traits, readable, onSync
       const atEdge = units === 0 && (forwards ? mirror.reachesEnd : mirror.reachesStart);
       // At the edge an arrow key would move the focus out of the field.
       if (atEdge && !mirror.hasSelection()) return;
-      if (units === 0 || mirror.hasSelection() || !connection.trustsPosition())
+      if (units === 0 || mirror.mayBeCut(forwards) || mirror.hasSelection() || !connection.trustsPosition())
         return field.sendBlind(arrowKey);
       const target = mirror.start + units;
       queueGuarded(
@@ -136,6 +145,7 @@ export function createField({ host, clock, description, traits, readable, onSync
     signal: connection.queue,
     send: connection.send,
     read: connection.read,
+    catchUp: connection.catchUp,
     report: isTerminal ? () => {} : connection.report,
     restart: connection.restart,
     close: connection.close,

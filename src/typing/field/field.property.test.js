@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { mark } from '../../../scripts/replay/markedText';
 import { withPhone } from '../../../scripts/replay/replay';

@@ -25,6 +25,12 @@ export function createMirror() {
     hasSelection: () => mirror.start !== mirror.end || mirror.selected !== '',
     isKnown: () => mirror.reachesStart || (mirror.wasRead && mirror.before.length >= ENOUGH),
 
+    /** Whether the next character on one side is so near the window's edge that the read may have cut it. */
+    mayBeCut: (forwards) =>
+      forwards
+        ? mirror.wasRead && !mirror.reachesEnd && mirror.after.length < ENOUGH
+        : mirror.wasRead && !mirror.isKnown(),
+
     /** Swaps the selection, and some units on each side of it, for new text. */
     splice(before, after, text) {
       mirror.before = mirror.before.slice(0, mirror.before.length - before) + text;
@@ -47,12 +53,13 @@ export function createMirror() {
       }
     },
 
-    /** Whether the field's answer leaves true what the mirror held near the cursor. */
+    /** Whether the field's answer leaves true what the mirror held near the cursor, letter case aside. */
     agreesWith({ before, selected }) {
       if (selected !== mirror.selected) return false;
       // The far edge is left out, since a read may cut an emoji there.
       const near = mirror.before.slice(-REACH / 2);
-      return mirror.reachesStart && near === mirror.before ? before === near : before.endsWith(near);
+      const [held, found] = [near.toUpperCase(), before.toUpperCase()];
+      return mirror.reachesStart && near === mirror.before ? found === held : found.endsWith(held);
     },
 
     adopt({ before, selected, after }, reach) {

@@ -1,7 +1,7 @@
 // Quotes and brackets may close a sentence and open the next without hiding its end.
 const OPENERS = /["'“‘«([¿¡]+$/;
 // After a Greek letter, the semicolon is a question mark.
-const SENTENCE_END = /(([.!?]|[Ά-ώ];)["'”’»)\]]*[ \t]+|\n[ \t]*)$/;
+const SENTENCE_END = /(([.!?]|[Ά-ώ];)["'”’»)\]]*\s+|\n\s*)$/;
 const ENOUGH = 32;
 
 /** Whether the next letter starts with a capital, in a field that asks for 'sentences', 'words' or 'characters'. */

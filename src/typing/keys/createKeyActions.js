@@ -1,5 +1,13 @@
 /** Says what each kind of key does when a finger, or TalkBack, works it. */
-export function createKeyActions({ host, board, shift, typist, feedback, switchLanguage }) {
+export function createKeyActions({ host, session, typist, feedback, switchLanguage }) {
+  const { board, shift } = session;
+
+  /** A finger is landing, on whichever key. */
+  function land() {
+    shift.noteLanding();
+    session.field.catchUp();
+  }
+
   function press(key) {
     typist.interruptTaps();
     if (key.kind === 'shift') shift.press();
@@ -28,6 +36,7 @@ export function createKeyActions({ host, board, shift, typist, feedback, switchL
   };
 
   return {
+    land,
     press,
     release,
     feedback,

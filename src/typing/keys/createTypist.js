@@ -55,7 +55,7 @@ export function createTypist({ clock, session, board, shift, onStroke }) {
     const { text, step } = inputFor(key, gesture);
     const aimed = key.isLetter && gesture.point && !gesture.choice && !gesture.flick;
     session.composer.type({
-      text: asTyped(text, board.definition()),
+      text: asTyped(text, board.geometry()),
       point: aimed ? letterGridOf(board.geometry()).toUnits(gesture.point) : undefined,
       replaces: step?.replaces,
     });
@@ -70,7 +70,7 @@ export function createTypist({ clock, session, board, shift, onStroke }) {
     const endsSentence =
       traits.prose && !spaceless && session.settings.doubleSpacePeriod && doubleSpace.isDue(field);
     if (endsSentence) {
-      composer.settle('period');
+      composer.settle();
       field.replace({ before: 1, text: `${period} `, otherwise: ' ' });
     } else {
       composer.type({ text: ' ' });
@@ -102,7 +102,7 @@ export function createTypist({ clock, session, board, shift, onStroke }) {
     });
 
   const command = settled((field, name, { select } = {}) =>
-    runCommand(field, name, { select, rtl: board.definition().rtl }),
+    runCommand(field, name, { select, rtl: board.geometry()?.rtl }),
   );
 
   return {

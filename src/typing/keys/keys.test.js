@@ -174,3 +174,16 @@ test('TalkBack types by activating keys and their choices', async () => {
     expect((await phone.result()).text).toBe('Olé!‸');
   });
 });
+
+test('a letter rolled over the locked shift key leaves it locked', async () => {
+  const roll = [{ down: 'shift' }, { down: 'a' }, { up: 'shift' }, { up: 'a' }];
+  expect(await textAfter({}, key('shift', 2), { wait: 500 }, ...roll, 'b')).toBe('AB‸');
+});
+
+test('a no-break space after a period starts a sentence', async () => {
+  expect(await textAfter({ field: { caps: 'sentences', text: 'Ok.\u00a0‸' } }, 'a')).toBe('Ok.\u00a0A‸');
+});
+
+test('a thumb that slips off the bottom of ?123 still opens the symbols of a five-row layout', async () => {
+  expect(await textAfter({ languages: ['th'] }, { down: 'symbols' }, { up: [0.5, 7] }, key('1'))).toBe('1‸');
+});

@@ -5,6 +5,8 @@ export function createShift({ clock, isAutomatic }) {
   let locked = false;
   let holders = 0;
   let usedWhileHeld = false;
+  // A tap reverses what the user saw on landing, whatever is learned of the text before the lift.
+  let wasArmed = false;
   // What the user has asked for at this spot in the text, in place of the automatic capital.
   let override = null;
   let lastTapAt = -Infinity;
@@ -14,7 +16,7 @@ export function createShift({ clock, isAutomatic }) {
   function tap() {
     const second = clock.now() - lastTapAt <= DOUBLE_TAP_MS;
     lastTapAt = locked || second ? -Infinity : clock.now();
-    override = !locked && !second && !isArmed();
+    override = !locked && !second && !wasArmed;
     locked = !locked && second;
   }
 
@@ -32,12 +34,18 @@ export function createShift({ clock, isAutomatic }) {
 
     press() {
       if (holders === 0) usedWhileHeld = false;
+      wasArmed = isArmed();
       holders += 1;
     },
 
     release({ cancelled }) {
       holders -= 1;
       if (!cancelled && !usedWhileHeld) tap();
+    },
+
+    /** A key that lands under a held shift uses it, even if shift is the first to lift. */
+    noteLanding() {
+      usedWhileHeld = true;
     },
 
     use() {

@@ -61,6 +61,8 @@ export function buildGeometry(definition, request) {
     keyArea,
     oneHanded: settings.oneHanded,
     layer,
+    // Numbers, addresses and terminals run left to right in every language.
+    rtl: Boolean(definition.rtl) && request.variant === 'text',
     keys,
   };
 }

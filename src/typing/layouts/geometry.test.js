@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LANGUAGES } from '../languages';
 import { placeChoices } from '../touch/choices';
 import { buildGeometry } from './geometry';

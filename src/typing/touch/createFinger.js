@@ -33,7 +33,11 @@ export function createFinger(landing, { clock, keys, onTimer }) {
     stopTimer = startHoldTimer(clock, delay, () => onTimer(action));
   }
 
-  function openChoices(texts) {
+  const choiceTexts = () => (finger.shifted ? finger.key.shiftedChoices : finger.key.choices);
+
+  function openChoices() {
+    const texts = choiceTexts();
+    if (texts.length === 0) return;
     enterMode('choosing');
     anchor = position;
     finger.choices = { items: placeChoices(texts, finger.key, keys.geometry()), selected: 0 };
@@ -44,9 +48,8 @@ export function createFinger(landing, { clock, keys, onTimer }) {
     enterMode('tap');
     Object.assign(finger, { key, point: position, shifted: keys.isShifted() });
     anchor = position;
-    const choices = finger.shifted ? key.shiftedChoices : key.choices;
-    if (choices.length > 0) {
-      after(LONG_PRESS_MS, () => openChoices(choices));
+    if (choiceTexts().length > 0) {
+      after(LONG_PRESS_MS, openChoices);
     } else if (key.kind === 'space' || key.kind === 'language') {
       after(PICKER_PRESS_MS, () => {
         enterMode('spent');
@@ -98,7 +101,8 @@ export function createFinger(landing, { clock, keys, onTimer }) {
     }
     if (!hasLeftKey(finger.key, x, y)) return false;
     const key = keyAt(keys.geometry(), x, y);
-    if (key.id === finger.key.id) return false;
+    // Judged on the keys now showing, since a layer key has changed them under its finger.
+    if (key === keyAt(keys.geometry(), anchor.x, anchor.y)) return false;
     reach(key);
     return true;
   }

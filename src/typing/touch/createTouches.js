@@ -25,6 +25,7 @@ export function createTouches({ clock, keys, onChange }) {
       // An identifier that lands twice had its lift lost on the way.
       end(id, { cancelled: false, time });
       fingers.forEach((finger) => finger.complete(time));
+      keys.land();
       const finger = createFinger({ x, y, time }, { clock, keys, onTimer });
       fingers.set(id, finger);
       keys.feedback();
@@ -45,6 +46,9 @@ export function createTouches({ clock, keys, onChange }) {
       end(id, { cancelled: true });
       onChange();
     },
+
+    /** The text was not as thought when these fingers landed, so neither was the automatic capital. */
+    reviewShift: () => fingers.forEach((finger) => (finger.shifted = keys.isShifted())),
 
     cancelAll: () => [...fingers.keys()].forEach((id) => end(id, { cancelled: true })),
 

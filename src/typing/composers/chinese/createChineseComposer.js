@@ -46,7 +46,7 @@ export function createChineseComposer({ field }, dictionary, spelling) {
     },
 
     enter,
-    settle: draft.settle,
+    settle: () => draft.settle(spelling.asTyped(draft.text)),
     suggest: () => (draft.text ? candidates().map(({ text }) => ({ text, role: 'word' })) : []),
 
     pick(text) {

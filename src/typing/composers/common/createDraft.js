@@ -15,9 +15,11 @@ export function createDraft(field) {
       if (rest) field.compose(rest);
     },
 
-    /** Leaves the field's text as it stands. */
-    settle() {
-      if (draft.text) field.finish();
+    /** Leaves the draft in the field: in its `closed` form if the cursor is still at its end, else as it stands. */
+    settle(closed = draft.text) {
+      const closes = closed !== draft.text && !field.hasSelection() && field.before.endsWith(draft.text);
+      if (closes) field.replace({ before: draft.text.length, text: closed });
+      else if (draft.text) field.finish();
       draft.text = '';
     },
   };

@@ -5,6 +5,7 @@ import { ALL_KANA, convertible } from './kana';
 import { rankCandidates } from './rankCandidates';
 
 const LONGEST_LEARNED_READING = 20;
+const DIGIT = /[0-9０-９]/;
 
 const connect = createDictionaryOpener('japanese', openJapaneseDictionary);
 
@@ -52,7 +53,7 @@ export function createCandidateSource(context) {
 
     learn({ text, reading }) {
       const isWord = ALL_KANA.test(reading) && reading.length <= LONGEST_LEARNED_READING;
-      if (isWord && policy().learn) vocabulary.learn(text, reading);
+      if (isWord && !DIGIT.test(text) && policy().learn) vocabulary.learn(text, reading);
     },
 
     forget(text) {

@@ -86,7 +86,7 @@ export function createJapaneseComposer(context) {
 
     settle() {
       stepping = null;
-      draft.settle();
+      draft.settle(closeRomaji(draft.text));
       source.restart();
     },
 

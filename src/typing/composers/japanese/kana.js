@@ -5,6 +5,8 @@ export const VOICING_KEY = '゛';
 
 export const ALL_KANA = /^[ぁ-ゖー]+$/;
 const PENDING_ROMAJI = /[a-z]+$/;
+// wanakana waits for the vowel before it makes っ of these. A run of w is laughter, and stays.
+const DOUBLED_CONSONANT = /([b-df-hj-mp-tvx-z])\1$/;
 const ROMAJI = {
   IMEMode: true,
   customKanaMapping: {
@@ -39,7 +41,9 @@ export const convertible = (reading) => closeRomaji(reading).replace(PENDING_ROM
 export function addKey(reading, key) {
   if (key === "'" && reading.endsWith('n')) return closeRomaji(reading);
   if (!/^[a-z]$/.test(key)) return closeRomaji(reading) + (key === '-' ? 'ー' : key);
-  return (reading + key).replace(PENDING_ROMAJI, (romaji) => toKana(romaji, ROMAJI));
+  return (reading + key).replace(PENDING_ROMAJI, (romaji) =>
+    toKana(romaji, ROMAJI).replace(DOUBLED_CONSONANT, 'っ$1'),
+  );
 }
 
 /** Unlike wanakana's, this changes nothing but hiragana, and is quick enough for whole candidate lists. */
