@@ -4,7 +4,7 @@ import { fold, markerOf, tokenize } from '../../src/typing/suggestions/english/t
 import { readLines, readOwnLines } from './readLines';
 
 /** How much a sentence of each source counts. Self-dialogue leans to films and sport, and CaSiNo to camping. */
-export const SOURCE_WEIGHTS = {
+const SOURCE_WEIGHTS = {
   tatoeba: 1,
   'common-voice': 0.7,
   'persona-chat': 0.4,
@@ -17,6 +17,10 @@ export const SOURCE_WEIGHTS = {
 const STOCK_NAMES = /\b(Tom|Mary|Boston)\b/g;
 const USUALLY_CONTRACTIONS = ['cant', 'wont'];
 
+// These were typed in haste, so their "its" is often "it's".
+const HASTY_SOURCES = ['self-dialogue', 'casino'];
+const MAYBE_CONTRACTION = /\b([Ii]ts|[Ll]ets|[Ii]ll|[Ii]d)\b/;
+
 const HELD_OUT_EVERY = 500;
 
 const isHeldOut = (_, index) => index % HELD_OUT_EVERY === 0;
@@ -25,6 +29,7 @@ const readPublic = (folder, source) => readLines(join(folder, 'corpus', `${sourc
 function readSource(folder, source) {
   if (source === 'messages') return readOwnLines('messages.txt');
   const lines = readPublic(folder, source).filter((line, index) => !isHeldOut(line, index));
+  if (HASTY_SOURCES.includes(source)) return lines.filter((line) => !MAYBE_CONTRACTION.test(line));
   return source === 'tatoeba' ? lines.map((line) => line.replace(STOCK_NAMES, 'Xxxx')) : lines;
 }
 

@@ -1,6 +1,6 @@
 import { emptyCounts } from './counts';
 
-export const SMOOTHING = {
+const SMOOTHING = {
   trigramDiscounts: [0.88, 1.35, 1.8],
   bigramDiscounts: [0.85, 1.3, 1.7],
   trigramPrior: 0.4,
@@ -81,7 +81,7 @@ function interpolate(level, lowerOf) {
  * An interpolated trigram model whose backoff steps are scaled by word classes. `kept` marks the n-grams that
  * survive pruning; each n-gram's `gain` says how much the model would lose without it.
  */
-export function estimate({ words, trigrams, bigrams, counts, classes, classCount }, kept = {}) {
+function estimate({ words, trigrams, bigrams, counts, classes, classCount }, kept = {}) {
   const { trigramDiscounts, trigramPrior, bigramDiscounts, bigramPrior } = SMOOTHING;
   const third = discount(trigrams, counts, trigramDiscounts, trigramPrior, kept.trigrams);
   const bigramCounts = emptyCounts(bigrams.keys.length);

@@ -1,4 +1,4 @@
-export const RELEVANCE = { strength: 2.5, trust: 3000, most: 4 };
+const RELEVANCE = { strength: 2.5, trust: 3000, most: 4 };
 
 function countWords(sentences, tokenCount) {
   const counts = new Float64Array(tokenCount);

@@ -31,6 +31,12 @@ test('a slip in a learned word is corrected to it', async () => {
   expect(await textAfter({}, 'zorblax zorblax zorblsx ')).toBe('zorblax zorblax zorblax ‸');
 });
 
+test('a new word that sounds like a learned one is kept, and the more used comes first', async () => {
+  const { text, suggestions } = await resultAfter({}, 'zorblix zorblax zorblax zorblax zorbl');
+  expect(text).toBe('zorblix zorblax zorblax zorblax zorbl‸');
+  expect(suggestions.slice(0, 2)).toEqual(['zorblax', 'zorblix']);
+});
+
 test('use lifts a rare word, and the lift fades with time', async () => {
   const YEAR = 365 * 24 * 60 * 60 * 1000;
   const stripAfter = async (wait) =>

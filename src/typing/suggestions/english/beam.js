@@ -25,7 +25,7 @@ const MOST_SKIPS = 2;
  * `isLikeliestFirst` says that the trie's children are sorted, so a look at them can stop early.
  */
 export function createBeam({ width, spread, missing, isLikeliestFirst }) {
-  const pool = createStatePool({ width, spread });
+  const pool = createStatePool(width);
   const lookahead = SEARCH.lookahead * NODE_COST_STEP;
   const leastMissing = SLIP.missingDouble;
   const levels = [[{ node: ROOT, cost: 0, head: NO_HEAD, score: 0 }]];
@@ -80,7 +80,8 @@ export function createBeam({ width, spread, missing, isLikeliestFirst }) {
     /** Adds the level for one more key.  */
     advance(nodes, { meant, extra, rewrites }) {
       const states = levels[levels.length - 1];
-      pool.clear();
+      // A few keys cannot hold many slips, and near the root is where the trie is widest.
+      pool.clear(Math.min(spread, SEARCH.firstSpread + SEARCH.spreadPerKey * levels.length));
       for (let index = 0; index < states.length; index++) {
         const { node, cost, head, score } = states[index];
         if (score >= pool.limit) continue;

@@ -34,7 +34,7 @@ function isNearMiss(meantKeys, strokes) {
   return strokes.every(({ touch }, at) => touch[letterAt(meantKeys, at)] < CORRECTION.nearMiss);
 }
 
-function isAllowedChange({ languageModel, word, keys }, typed, best, meantKeys, strokes) {
+function isAllowedChange({ lexicon, languageModel, word, keys }, typed, best, meantKeys, strokes) {
   const hasApostrophe = Boolean(best.flags & Flag.APOSTROPHE);
   if (word.text.includes("'") && !hasApostrophe) return false;
   if (best.head !== NO_HEAD) {
@@ -45,6 +45,9 @@ function isAllowedChange({ languageModel, word, keys }, typed, best, meantKeys, 
   if (meantKeys === keys) return hasApostrophe;
   if (isNearMiss(meantKeys, strokes)) return true;
   if (DRAWN_OUT.test(keys)) return false;
+  // Two new words that differ by a vowel are probably two names.
+  if (best.id >= lexicon.size)
+    return !typed.isRealWord && !typed.isName && best.slips <= CORRECTION.mostSlipsInNewWord;
 
   // Anything more than a finger at the edge of a key is done to no real word, and to no name but the likes of February.
   const isCommonName =

@@ -5,6 +5,7 @@ import { SEARCH, STRIP } from './weights';
 
 // How much context is taken to lower the cost of a word, at most, when deciding whether to look at it.
 const LISTED_REACH = 7;
+const LEAST_HEAD_COST = 3;
 const UNLISTED_REACH = 1;
 const SLIP_FOR_SURE = 3;
 
@@ -17,7 +18,11 @@ export function offerWholeWords({ lexicon, languageModel, context, ranking }, { 
 
   function offerWordsAt(node, head, slips) {
     for (let id = lexicon.firstWord(node), end = lexicon.endOfWordsAt(node); id < end; id++) {
-      if (slips + languageModel.costAlone(id) - LISTED_REACH >= Math.max(strip.limit, whole.limit)) continue;
+      const least =
+        slips +
+        languageModel.costAlone(id) -
+        (head === NO_HEAD ? LISTED_REACH : LISTED_REACH - LEAST_HEAD_COST);
+      if (least >= strip.limit && least >= whole.limit) continue;
       ranking.offer(id, head, slips, head === NO_HEAD ? context.cost(id) : costOfPair(head, id), true);
     }
   }

@@ -65,7 +65,9 @@ function createIndex(vocabulary) {
     const path = [ROOT];
     for (let at = 0; at < keys.length; at++) {
       const parent = path[at];
-      path.push(childWith(nodes, parent, letterAt(keys, at)) || addChild(parent, letterAt(keys, at)));
+      const isNewborn = parent === size - 1;
+      const child = isNewborn ? 0 : childWith(nodes, parent, letterAt(keys, at));
+      path.push(child || addChild(parent, letterAt(keys, at)));
     }
     const end = endFor(path[keys.length], entry);
     entries.set(end, entry);
@@ -80,7 +82,6 @@ function createIndex(vocabulary) {
   const probabilityPerWeight = () => SHARE / (Math.min(totalCount, MOST_WEIGHT) + NEWCOMER);
 
   const index = {
-    vocabulary,
     version: 0,
     nodes: () => nodes,
     isEmpty: () => totalCount === 0,

@@ -45,9 +45,11 @@ export function createRanking({ lexicon, word, passed, hidden }) {
     return strip.limit;
   }
 
-  /** Lowers the cost of the repairs that sound like the keys. It is too slow to ask of every candidate. */
+  /** Lowers the cost of the dictionary's repairs that sound like the keys. It is too slow to ask of every candidate. */
   function favourSoundalikes(keys) {
-    const repairs = whole.kept().filter(({ head, slips }) => head === NO_HEAD && slips > SLIP.sameSound);
+    const repairs = whole
+      .kept()
+      .filter(({ id, head, slips }) => id < lexicon.size && head === NO_HEAD && slips > SLIP.sameSound);
     if (repairs.length === 0 || whole.items[0].slips === 0) return;
     const sound = soundOf(keys);
     for (const { id, head, slips, rest } of repairs) {

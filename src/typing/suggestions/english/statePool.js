@@ -4,15 +4,18 @@ const SLOTS = 1024;
  * The `width` best states offered, in order, with one for each node and head. `limit` is the score that a state must
  * beat, and callers check it first: it falls as better states arrive, which is what keeps the search small.
  */
-export function createStatePool({ width, spread }) {
+export function createStatePool(width) {
   let states = [];
+  let spread = 0;
   // The latest state by a hash of its node. A collision only lets a duplicate through.
   const slots = new Array(SLOTS).fill(null);
 
   const pool = {
     limit: Infinity,
 
-    clear() {
+    /** From now on, a state may trail the best by `reach`. */
+    clear(reach) {
+      spread = reach;
       states = [];
       pool.limit = Infinity;
     },

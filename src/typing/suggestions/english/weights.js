@@ -1,7 +1,8 @@
-// The decoder's tuned figures. All but the spreads of touches and the sizes are costs in nats: each one makes
-// something e times less likely. scripts/english/measure.js shows what a change does.
+// The decoder's tuned figures. Most are costs in nats: one nat makes something e times less likely.
+// `npm run measure:english` shows what a change does.
 
 export const TOUCH = {
+  // In key widths and row heights.
   spreadX: 0.32,
   spreadY: 0.23,
   // A finger sometimes misses by far more than its usual spread.
@@ -23,6 +24,7 @@ export const SLIP = {
   extraLetter: 8.5,
   extraVowel: 8.2,
   extraE: 6.5,
+  // A repeat of a letter two or three back, and a key brushed beside the last one.
   extraEcho: 7,
   extraNeighbour: 7,
   extraDouble: 5.3,
@@ -31,6 +33,7 @@ export const SLIP = {
   distantSwap: 8.5,
   respelling: 6,
   atFirstLetter: 2,
+  // Taken off a repair that sounds like what was typed.
   sameSound: 1.6,
   sameSoundShare: 0.3,
   missingSpace: 7.8,
@@ -51,21 +54,28 @@ export const FORM = {
 export const CONTEXT = { mostAgainst: 5, mostAgainstAtStart: 2.5 };
 
 export const SEARCH = {
-  width: 44,
+  // How many states a level keeps, and how far one may trail the best.
+  width: 36,
   spread: 13,
+  firstSpread: 8.5,
+  spreadPerKey: 0.6,
   personalWidth: 8,
   personalSpread: 7,
   // How much the likeliest word below a node counts, before the word itself is known.
   lookahead: 0.55,
-  completedStates: 5,
+  // How many of the best states are completed.
+  completedStates: 4,
+  // How many whole words are checked for their sound, and how far they may trail.
   wholeWords: 4,
   soundReach: 4,
 };
 
 export const STRIP = {
+  // A word shown earlier and not picked is lowered, unless it leads all others by `clearLead`.
   typedPast: 5,
   clearLead: 3,
   repairTypedPast: 1,
+  // A repair keeps a slot unless completions lead it by more than this a letter, less the handicap.
   repairPerLetter: 1.5,
   repairHandicap: 5,
   alreadyTyped: 1.8,
@@ -74,18 +84,24 @@ export const STRIP = {
 };
 
 export const CORRECTION = {
+  // That the typed word is one the dictionary lacks: in lower case, capitalised mid-sentence, or at a start.
   unknownWord: 6.6,
-
   unknownName: 2.5,
   unknownCapitalised: 3,
-  unfinishedWord: 2,
+  // That the user stopped part-way through a longer word.
+  unfinishedWord: 2.5,
   unfinishedPerLetter: 0.6,
   margin: 0.3,
   realWordMargin: 1,
+  // Just under the cost of a tap at the centre of the next key, and under TOUCH.sameKey.
   nearMiss: 4.75,
+  // Against a correction to a new word that was typed only once.
   unprovenWord: 3,
+  // The most that a correction may change.
   mostSlips: 3.5,
   mostSlipsPerLetter: 1.4,
   mostSlipsInTwoWords: 4,
+  mostSlipsInNewWord: 5.6,
+  // The highest cost alone of a name whose misspellings are corrected.
   commonName: 11.5,
 };
