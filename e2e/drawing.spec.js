@@ -121,10 +121,13 @@ test('the whole catalogue scrolls by with every thumbnail drawn and with flat me
   const heapSize = () => page.evaluate(() => globalThis.CanvasKit.HEAPU8.length);
   const cards = () =>
     grid.getByTestId('skin-card').evaluateAll((all) =>
-      all.map((card) => {
-        const pixels = card.querySelector('canvas').getContext('2d').getImageData(20, 20, 1, 1);
-        return { name: card.ariaLabel, drawn: pixels.data[3] === 255 };
-      }),
+      // The list can drop a card between its being found and this look.
+      all
+        .filter((card) => card.isConnected)
+        .map((card) => {
+          const pixels = card.querySelector('canvas').getContext('2d').getImageData(20, 20, 1, 1);
+          return { name: card.ariaLabel, drawn: pixels.data[3] === 255 };
+        }),
     );
 
   async function lookAndScroll() {
