@@ -10,7 +10,7 @@ import { letterGridOf } from './layouts/letterGrid';
 
 /**
  * What the keyboard is typing into, and with what: the field, its privacy, the settings, the board and the composer.
- * onSync(changed) follows each look at the field, and onRefresh a composer's wish to suggest again.
+ * onSync(changed) follows each new sight of the field, and onRefresh a composer's wish to suggest again.
  */
 export function createSession({ host, clock, services, onSync, onRefresh }) {
   const session = {
@@ -41,6 +41,12 @@ export function createSession({ host, clock, services, onSync, onRefresh }) {
     };
   }
 
+  /** A field of capitals arms shift anew for every letter, which to a whole word is the same as a lock. */
+  function shiftForWords() {
+    const state = shift.state();
+    return state === 'once' && session.traits.capitals === 'characters' && isAutomatic() ? 'locked' : state;
+  }
+
   function settle() {
     session.composer?.settle();
     session.field?.send();
@@ -61,7 +67,7 @@ export function createSession({ host, clock, services, onSync, onRefresh }) {
       learnedWords: services.learnedWords,
       notices: services.notices,
       policy,
-      shift: shift.state,
+      shift: shiftForWords,
       letterKeys: () => (session.width ? letterGridOf(board.letterGeometry()).letterKeys : []),
       refresh: onRefresh,
     });

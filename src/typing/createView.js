@@ -35,10 +35,13 @@ export function createView(session) {
 
     publish() {
       const { board, description } = session;
+      const shift = session.shift.state();
+      // The strip shows its words with the capitals that a pick would give them.
+      if (shift !== view.getState().shift) suggestionsStale = true;
       show({
         geometry: board.geometry(),
         language: board.language(),
-        shift: session.shift.state(),
+        shift,
         suggestions: currentSuggestions(),
         candidates: session.composer.candidates,
         canForget: session.composer.canForget,

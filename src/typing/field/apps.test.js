@@ -26,6 +26,7 @@ const SCENARIOS = [
   ['a capital in a cleared field', SENTENCES, ['hi', CLEAR, 'yo'], 'Yo‸'],
   ['a capital asked for in a cleared field', SENTENCES, ['hi', CLEAR, 'Yo'], 'Yo‸'],
   ['no capital in mid-word', SENTENCES, ['go. ', { cursor: 1 }, 'a'], 'Ga‸o. '],
+  ['a slide through Hebrew', { languages: ['he'] }, ['שלום', { cursor: 2 }, { slide: -1 }], 'שלו‸ם'],
   ['a slide from where the cursor was put', {}, ['hello', { cursor: 2 }, { slide: 1 }], 'hel‸lo'],
 ];
 
@@ -55,4 +56,9 @@ test('the cursor never stops inside an emoji that a read has cut', async () => {
   const families = (count) => '👨‍👩‍👧'.repeat(count);
   const scenario = { premium: true, settings: { arrowRow: true }, field: { text: `‸a${families(80)}` } };
   expect(await textAfter(scenario, key('right', 65))).toBe(`a${families(64)}‸${families(16)}`);
+});
+
+test('a terminal gets its arrow keys, wherever it once said that its cursor was', async () => {
+  const field = { type: 'terminal', text: '‸abc' };
+  expect(await textAfter({ field }, { cursor: 3 }, { slide: -1 })).toBe('ab‸c');
 });

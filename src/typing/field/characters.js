@@ -7,9 +7,6 @@ const FIRST_COMBINING = 0x300;
 const NEWLINE = 10;
 // From Hebrew to Lao, vowel signs and tone marks have keys of their own, as does the Persian half space.
 const SEPARATELY_TYPED = /[\u0590-\u0eff\u200c]$/;
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-const LETTER = /\p{L}/u;
-const DIGIT = /\p{N}/u;
 
 /** The last `units` of a text, without half an emoji at the cut. */
 export const tailOf = (text, units) => text.slice(-units).replace(/^[\udc00-\udfff]/, '');
@@ -25,10 +22,3 @@ export const firstCharacterLength = (text) => splitGraphemes(text.slice(0, REACH
 /** Backspace takes a whole character or emoji, but only the last mark where marks are typed one by one. */
 export const backspaceLength = (text) =>
   SEPARATELY_TYPED.test(text.slice(-1)) ? 1 : lastCharacterLength(text);
-
-/** A line runs the way of its first letter. Numbers run left to right in every script. Null with neither. */
-export function runsRightToLeft(line) {
-  const letter = LETTER.exec(line);
-  if (letter) return RIGHT_TO_LEFT.test(letter[0]);
-  return DIGIT.test(line) ? false : null;
-}

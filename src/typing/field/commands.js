@@ -1,6 +1,6 @@
 // Cursor movement and the editing commands of the cursor pad.
 import { KeyCode } from '../../../modules/keyboard-host/constants';
-import { runsRightToLeft } from './characters';
+import { runsRightToLeft } from '../../../modules/keyboard-host/direction';
 import { lineAround } from './line';
 
 const MOVES = {

@@ -6,7 +6,7 @@ const VERIFY_AFTER_MS = 300;
 
 /**
  * The line to one field: sends batches of edits, and keeps the mirror true from the app's reports and reads.
- * onSync(changed) follows each look at the field; `changed` says that it was not as the mirror had it.
+ * onSync(changed) follows each look that tells something new; `changed` says that it was not as the mirror had it.
  */
 export function createConnection({ host, clock, mirror, fieldId, readable, onSync }) {
   const reports = createReportQueue(clock);
@@ -27,13 +27,14 @@ export function createConnection({ host, clock, mirror, fieldId, readable, onSyn
 
   function takeAnswer(answer, reach) {
     const changed = answer ? !mirror.agreesWith(answer) : surprised;
+    const isNews = changed || !answer || !mirror.holds(answer);
     // A read tells no position, so a change that it finds first leaves that to the report.
     if (changed && !surprised) mirror.place(-1, -1);
     if (answer) mirror.adopt(answer, reach);
     else if (changed) forgetText();
     answers = Boolean(answer);
     surprised = false;
-    onSync(changed);
+    if (isNews) onSync(changed);
   }
 
   async function readUntilCurrent(reach) {

@@ -26,7 +26,7 @@ export function createField({ host, clock, description, traits, readable, onSync
   // A terminal has no text to mirror and no cursor to report, so every deletion there is a key.
   const isTerminal = traits.variant === 'terminal';
   const mirror = createMirror();
-  mirror.reset(description.selectionStart, description.selectionEnd);
+  if (!isTerminal) mirror.reset(description.selectionStart, description.selectionEnd);
   const connection = createConnection({ host, clock, mirror, fieldId: description.id, readable, onSync });
 
   /** A late report leaves the mirror stale, so an edit that relies on it is checked against the real text. */
@@ -147,7 +147,7 @@ export function createField({ host, clock, description, traits, readable, onSync
     read: connection.read,
     catchUp: connection.catchUp,
     report: isTerminal ? () => {} : connection.report,
-    restart: connection.restart,
+    restart: isTerminal ? () => {} : connection.restart,
     close: connection.close,
   };
   return field;

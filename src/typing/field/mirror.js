@@ -62,6 +62,13 @@ export function createMirror() {
       return mirror.reachesStart && near === mirror.before ? found === held : found.endsWith(held);
     },
 
+    /** Whether the field's answer tells nothing new. */
+    holds: ({ before, selected, after }) =>
+      mirror.wasRead &&
+      after === mirror.after &&
+      selected === mirror.selected &&
+      mirror.before.endsWith(before),
+
     adopt({ before, selected, after }, reach) {
       Object.assign(mirror, { before, selected, after, wasRead: true });
       mirror.reachesStart = before.length < reach;

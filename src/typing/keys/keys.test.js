@@ -187,3 +187,14 @@ test('a no-break space after a period starts a sentence', async () => {
 test('a thumb that slips off the bottom of ?123 still opens the symbols of a five-row layout', async () => {
   expect(await textAfter({ languages: ['th'] }, { down: 'symbols' }, { up: [0.5, 7] }, key('1'))).toBe('1‸');
 });
+
+test('the strip takes its capitals from shift as soon as that changes', async () => {
+  const firstAfter = async (...steps) =>
+    (await resultAfter({}, 'thank ', { wait: 1000 }, ...steps)).suggestions[0];
+  expect(await firstAfter(key('shift'))).toBe('You');
+  expect(await firstAfter(key('shift', 2))).toBe('YOU');
+});
+
+test('a word picked in a field of capitals is all capitals', async () => {
+  expect(await textAfter({ field: { caps: 'characters' } }, 't', { pick: 'the' })).toBe('THE ‸');
+});
