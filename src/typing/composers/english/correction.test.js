@@ -54,8 +54,9 @@ describe('a space leaves alone', () => {
     ['addresses', 'teh@teh.com and www.teh.org/teh and htp://teh'],
     ['abbreviations', 'i.e. this'],
     ['British spellings', 'realise the neighbourhood theatre'],
-    ['offensive words', 'shit and fucking'],
+    ['offensive words', 'hell and shit and fucking'],
     ['a slip that was meant to be offensive', 'what the fuxk'],
+    ['elisions', "'tis and 'twas"],
     ['drawn-out words', 'sooo yesss'],
     ['possessives', "the plumber's and the dogs'"],
     ['accents', 'a résumé and a cafe'],
@@ -102,6 +103,11 @@ describe('undo', () => {
   test('backspace restores the word, which is then the user’s own', async () => {
     const { text, learned } = await resultAfter({}, 'teh,', key('backspace'), ' teh ');
     expect({ text, learned }).toEqual({ text: 'teh teh ‸', learned: ['teh'] });
+  });
+
+  test('refusing I or an apostrophe once holds for that word only', async () => {
+    const undo = key('backspace');
+    expect(await textAfter({}, 'i ', undo, ' dont ', undo, ' so i dont ')).toBe("i dont so I don't ‸");
   });
 
   test('picking the word as typed does the same', async () => {

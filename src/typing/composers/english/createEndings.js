@@ -1,3 +1,4 @@
+import { fold } from '../../suggestions/english/text';
 import { isWordPart, wordAtCursor } from './wordAtCursor';
 
 const CORRECTS = ' .,!?;:)]}"”…@/';
@@ -12,7 +13,7 @@ export function createEndings({ field, trail, learner, suggester }) {
   let restored = null;
 
   const written = () => (ending.correction ?? ending.word.typed) + ending.separator;
-  const isFresh = () => ending !== null && !field.selected && field.before.endsWith(written());
+  const isFresh = () => ending !== null && !field.hasSelection() && field.before.endsWith(written());
   const isInAddress = () => isFresh() && JOINS_ADDRESS.includes(ending.separator);
 
   function revert(suffix, otherwise) {
@@ -22,7 +23,7 @@ export function createEndings({ field, trail, learner, suggester }) {
   }
 
   function learnAsTyped(word) {
-    if (word.rest || field.selected) return null;
+    if (word.rest || field.hasSelection()) return null;
     if (restored === word.before + word.typed) return learner.learn(word.text, word, true);
     return trail.isEdited() ? learner.learn(word.text, word) : null;
   }
@@ -46,7 +47,7 @@ export function createEndings({ field, trail, learner, suggester }) {
       if (separator === '/' && isInAddress()) return continueWith(separator);
       const word = wordAtCursor(field);
       const correction =
-        CORRECTS.includes(separator) && !field.selected ? suggester.correctionFor(word) : null;
+        CORRECTS.includes(separator) && !field.hasSelection() ? suggester.correctionFor(word) : null;
       const lesson = correction ? learner.learn(correction, word) : learnAsTyped(word);
       if (correction)
         field.replace({ before: word.typed.length, text: correction + separator, otherwise: separator });
@@ -70,7 +71,9 @@ export function createEndings({ field, trail, learner, suggester }) {
       if (undone?.correction) {
         learner.unlearn(undone.lesson);
         field.erase(written().length, undone.word.typed);
-        restored = undone.word.before + undone.word.typed;
+        // Refusing a capital or an apostrophe once does not make "i" or "dont" the user's own word.
+        if (fold(undone.correction).replace("'", '') === fold(undone.word.text)) trail.reopen();
+        else restored = undone.word.before + undone.word.typed;
       } else if (undone) {
         learner.unlearn(undone.lesson);
         trail.reopen();

@@ -4,6 +4,8 @@ import { fold, hasInnerCapital } from '../../suggestions/english/text';
 import { matchCase } from './wordAtCursor';
 
 const NO_POINTS = [];
+// As in 'tis and 'em.
+const ELIDED = /['’]$/;
 const CORRECTABLE = /^[A-Za-z]+('[A-Za-z]+)?$/;
 
 /** Asks the decoder about the word in hand, and remembers the correction so that the space bar need not wait. */
@@ -16,6 +18,7 @@ export function createSuggester({ context, dictionary, vocabulary, trail, learne
     word.isProse &&
     word.hasKnownStart &&
     !word.rest &&
+    !ELIDED.test(word.before) &&
     trail.covers(word.typed) &&
     CORRECTABLE.test(word.text) &&
     !hasInnerCapital(word.text);

@@ -12,6 +12,12 @@ const connectDictionary = createDictionaryOpener('english', openDecoder);
 const CLOSING_PUNCTUATION = /^[.,!?;:)\]}…”]/;
 const NEEDS_SPACE_AFTER = /[.,!?;:)\]}…”]$/;
 
+// An apostrophe makes a possessive, and a straight quote closes if the line has one open.
+function closesUp(text, before) {
+  if (text === '"') return before.slice(before.lastIndexOf('\n') + 1).split('"').length % 2 === 0;
+  return "'’".includes(text) || CLOSING_PUNCTUATION.test(text);
+}
+
 /** English commits each letter as it is typed, and revisits the word when it ends or a suggestion is picked. */
 export function createEnglishComposer(context) {
   const { field, policy } = context;
@@ -46,26 +52,25 @@ export function createEnglishComposer(context) {
 
   function type(input) {
     const { text, point, replaces } = input;
+    const isAfterPick = hasPickedSpace && field.before.endsWith(' ');
     if (replaces) {
       retype(input);
+    } else if (isAfterPick && closesUp(text, field.before)) {
+      field.replace({ before: 1, text, otherwise: text });
     } else if (isWordPart(text)) {
       endings.continueWith(text);
       const opensQuote = "'’".includes(text) && !wordAtCursor(field).typed;
       if (!opensQuote) trail.push(text, point);
-    } else if (!hasPickedSpace || !field.before.endsWith(' ')) {
+    } else if (!isAfterPick || text !== ' ') {
       endings.endWith(text);
-    } else if (CLOSING_PUNCTUATION.test(text)) {
-      field.replace({ before: 1, text, otherwise: text });
-    } else if (text !== ' ') {
-      field.commit(text);
     }
     endKeystroke();
   }
 
   function pick(suggestion) {
     // The selection goes first, and what is left around the cursor is not the word being replaced.
-    const word = wordAtCursor(field.selected ? { before: '', after: '', known: true } : field);
-    if (field.selected) field.commit('');
+    const word = wordAtCursor(field.hasSelection() ? { before: '', after: '', known: true } : field);
+    if (field.hasSelection()) field.commit('');
     const text = matchCase(suggestion, word.text, context.shift());
     const following = field.after.slice(word.rest.length);
     const lead = NEEDS_SPACE_AFTER.test(field.before) ? ' ' : '';
@@ -98,7 +103,7 @@ export function createEnglishComposer(context) {
     backspace() {
       endKeystroke();
       if (endings.undo()) return true;
-      if (field.selected) trail.clear();
+      if (field.hasSelection()) trail.clear();
       else trail.pop();
       return false;
     },
@@ -110,7 +115,7 @@ export function createEnglishComposer(context) {
 
     suggest() {
       learner.catchUp();
-      return policy().suggest && !field.selected ? suggester.stripFor(wordAtCursor(field)) : [];
+      return policy().suggest && !field.hasSelection() ? suggester.stripFor(wordAtCursor(field)) : [];
     },
 
     forget(text) {

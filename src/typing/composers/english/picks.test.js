@@ -68,6 +68,13 @@ describe('a pick', () => {
     expect(await textAfter({}, 'tomo', { pick: 'tomorrow' }, ' at')).toBe('tomorrow at‸');
   });
 
+  test('closes up to a closing quote and a possessive, but not to an opening quote', async () => {
+    expect(await textAfter({}, 'say', { pick: 'say' }, '"than', { pick: 'thanks' }, '"')).toBe(
+      'say "thanks"‸',
+    );
+    expect(await textAfter({}, 'Joh', { pick: 'John' }, "'s ")).toBe("John's ‸");
+  });
+
   test('keeps its space before an opening bracket', async () => {
     expect(await textAfter({}, 'tomo', { pick: 'tomorrow' }, '(')).toBe('tomorrow (‸');
   });
