@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
@@ -21,11 +20,9 @@ export default function App() {
             <StorageGate>
               <AppWindow>
                 <ConfirmProvider>
-                  <BottomSheetModalProvider>
-                    <SetupProvider>
-                      <Navigation />
-                    </SetupProvider>
-                  </BottomSheetModalProvider>
+                  <SetupProvider>
+                    <Navigation />
+                  </SetupProvider>
                 </ConfirmProvider>
               </AppWindow>
             </StorageGate>

@@ -36,7 +36,7 @@ test('the toolbar leads to the settings, and the keyboard goes down', async ({ a
 });
 
 test('a licence opens to show its notice', async ({ page, app }) => {
-  await app.open({ path: 'licences' });
+  await app.open({ path: 'licenses' });
   await page.getByRole('button', { name: 'IPAdic' }).click();
   await expect(page.getByText('NO WARRANTY')).toBeVisible();
 });

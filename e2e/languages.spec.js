@@ -61,6 +61,8 @@ test('a Pinyin character is picked from the expanded candidates', async ({ app, 
 
 test('languages are found, ordered and turned off, but not the last one', async ({ app, page, keys }) => {
   await openLanguages({ app, page }, 'Russian');
+  await page.getByRole('textbox', { name: 'Find a language' }).fill('zhuyin');
+  await expect(page.getByRole('switch')).toHaveAccessibleName(/Chinese \(Traditional\)/);
   await page.getByRole('textbox', { name: 'Find a language' }).fill('francais');
   await expect(page.getByRole('switch')).toHaveCount(1);
   await languageSwitch(page, 'French').click();

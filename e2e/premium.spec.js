@@ -36,9 +36,9 @@ test('a purchase is cancelled, left pending, paid, and kept while the store is a
   await button(page, 'Restore').click();
   await expect(page.getByText('No purchase was found')).toBeVisible();
 
-  await answer(page, 'Cancelled');
+  await answer(page, 'Canceled');
   await button(page, 'Buy Premium').click();
-  await expect(page.getByText('Purchase cancelled')).toBeVisible();
+  await expect(page.getByText('Purchase canceled')).toBeVisible();
 
   await answer(page, 'Pending');
   await button(page, 'Buy Premium').click();

@@ -127,3 +127,15 @@ test('Premium adds rows, swaps the sides and moves the keys to one hand', async 
   await expect(page.getByRole('radio', { name: 'Off' })).toBeChecked();
   await expect(app.testField).toHaveValue('123');
 });
+
+test('a notice leaves the test field uncovered', async ({ app, page }) => {
+  await app.open({ path: 'settings' });
+  await page.getByRole('button', { name: 'Forget learned words' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Forget' }).click();
+  const { y: top } = await app.testField.boundingBox();
+  const gap = async () => {
+    const { y, height } = await app.toast('forgotten').boundingBox();
+    return top - (y + height);
+  };
+  await expect.poll(gap).toBeGreaterThan(24);
+});

@@ -133,6 +133,7 @@ test('after a refund, snippets beyond the limit stay but cannot be edited', asyn
   await app.goTo('Premium');
   await button(page, 'Simulate a refund').click();
   await expect(page.getByText('You have the free version')).toBeVisible();
+  await expect(page.getByText('$4.99')).toBeVisible();
 
   await app.goTo('Snippets');
   await expect(rows(page)).toHaveCount(11);
@@ -140,4 +141,49 @@ test('after a refund, snippets beyond the limit stay but cannot be edited', asyn
   await expect(field(page, 'Text')).not.toBeEditable();
   await expect(button(page, 'Save')).toBeHidden();
   await expect(button(page, 'Delete snippet')).toBeVisible();
+});
+
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 640, height: 360 },
+]) {
+  test(`the text and Save stay in view over the keyboard at ${viewport.width}×${viewport.height}`, async ({
+    app,
+    keys,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await app.open({ path: 'snippets' });
+    await button(page, 'Add a snippet').click();
+    await app.focus(field(page, 'Text'));
+    await keys.type('Hi');
+    for (const control of [field(page, 'Text'), button(page, 'Save'), button(page, 'Close')]) {
+      await expect(control).toBeInViewport({ ratio: 0.99 });
+    }
+    await save(page);
+    await expect(rows(page)).toHaveText([/Hi/]);
+  });
+}
+
+test('the editor hides the tabs, and a tap on the dimmed header asks before it closes', async ({
+  app,
+  page,
+}) => {
+  await app.open({ path: 'snippets' });
+  await button(page, 'Add a snippet').click();
+  await expect(page.getByRole('tab', { name: 'Skins' })).toBeHidden();
+  await field(page, 'Text').fill('Unsaved');
+  await page.mouse.click(28, 28);
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('tab', { name: 'Skins' })).toBeVisible();
+});
+
+test('a new category is scrolled into view', async ({ app, page }) => {
+  await app.open({ path: 'snippets' });
+  for (const name of ['Addresses and phones', 'Replies to customers']) {
+    await button(page, 'Add a category').click();
+    await field(page, 'Name').fill(name);
+    await save(page);
+    await expect(chip(page, name)).toBeInViewport({ ratio: 0.99 });
+  }
 });

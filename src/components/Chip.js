@@ -2,12 +2,23 @@ import { Pressable, Text, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../constants/layout';
 import { TYPE } from '../constants/typography';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
+import { useReveal } from './ChipRow';
 import { Icon } from './Icon';
 
 /** A pill. With `selected` it is one choice of several; without, a small action. */
-export function Chip({ label, icon, selected, disabled = false, labelStyle, style, ...props }) {
+export function Chip({
+  label,
+  icon,
+  selected,
+  dense = false,
+  disabled = false,
+  labelStyle,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const onLayout = useReveal(selected);
   const color = selected ? colors.onAccent : colors.text;
   return (
     <Pressable
@@ -16,9 +27,10 @@ export function Chip({ label, icon, selected, disabled = false, labelStyle, styl
       aria-checked={selected}
       disabled={disabled}
       style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled, style]}
+      onLayout={onLayout}
       {...props}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View style={[styles.pill, dense && styles.dense, selected && styles.selected]}>
         {icon ? <Icon name={icon} size={16} color={color} /> : null}
         <Text style={[styles.label, { color }, labelStyle]} numberOfLines={1}>
           {label}
@@ -43,6 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.track,
     backgroundColor: colors.surface,
   },
+  dense: { paddingHorizontal: SPACE.sm + 1 },
   selected: { borderColor: colors.accentText, backgroundColor: colors.accentText },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Text, TextInput, View } from 'react-native';
+import { Platform, Text, TextInput, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../constants/layout';
 import { TYPE } from '../constants/typography';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
@@ -77,6 +77,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     backgroundColor: colors.field,
     color: colors.text,
+    // A browser then brings the field into view with its label.
+    ...Platform.select({ web: { scrollMarginTop: 28, scrollMarginBottom: SPACE.sm } }),
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   focused: { borderColor: colors.accent, outlineWidth: 1, outlineColor: colors.accent },

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/IconButton';
+import { Scrim } from '../components/Scrim';
 import { SIZE, SPACE } from '../constants/layout';
 import { TYPE } from '../constants/typography';
 import { ThemeProvider, createThemedStyles, useTheme } from '../contexts/ThemeContext';
@@ -18,10 +19,11 @@ function Bar({ navigation, route, options, onMenu }) {
     <View
       style={[
         gradient ? styles.clear : styles.flat,
+        options.dismissSheet && styles.dimmed,
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <View style={styles.line}>
+      <View style={styles.line} aria-hidden={Boolean(options.dismissSheet)}>
         {leadsBack ? (
           <IconButton
             icon="arrow-back"
@@ -37,6 +39,7 @@ function Bar({ navigation, route, options, onMenu }) {
         </Text>
         {options.headerRight?.({ tintColor: colors.text })}
       </View>
+      {options.dismissSheet && <Scrim onPress={options.dismissSheet} />}
     </View>
   );
 }
@@ -58,6 +61,8 @@ function Spacer({ name }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   flat: { borderBottomWidth: 1, borderBottomColor: colors.hairline, backgroundColor: colors.surface },
+  // The scrim does not reach over a border.
+  dimmed: { borderBottomWidth: 0, paddingBottom: 1 },
   clear: { backgroundColor: 'transparent' },
   line: {
     height: SIZE.header,

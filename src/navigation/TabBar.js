@@ -9,14 +9,15 @@ import { ROUTES, iconFor } from './routes';
 
 const TABS = Object.keys(ROUTES).filter((name) => ROUTES[name].tab);
 
-/** The four tabs. They give way to the keyboard, and to the screens that are not among them. */
-export function TabBar({ state, navigation }) {
+/** The four tabs. They give way to the keyboard, to a sheet, and to the screens that are not among them. */
+export function TabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { left, right, bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
-  const current = state.routes[state.index].name;
+  const { key, name: current } = state.routes[state.index];
   if (keyboardOpen || !ROUTES[current].tab) return null;
+  if (descriptors[key].options.dismissSheet) return <View style={[styles.underSheet, { height: bottom }]} />;
 
   return (
     <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
@@ -50,6 +51,7 @@ export function TabBar({ state, navigation }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.surface },
+  underSheet: { backgroundColor: colors.surface },
   tabs: { ...CONTENT_COLUMN, flexDirection: 'row' },
   tab: { flex: 1, minHeight: SIZE.row, alignItems: 'center', justifyContent: 'center', gap: 2 },
   pressed: { backgroundColor: colors.pressed },

@@ -73,9 +73,9 @@ export const ROUTES = {
     load: () => require('../screens/PremiumScreen'),
   },
   Licences: {
-    title: 'Licences',
+    title: 'Licenses',
     icon: 'document-text',
-    path: 'licences',
+    path: 'licenses',
     section: 3,
     load: () => require('../screens/LicencesScreen'),
   },

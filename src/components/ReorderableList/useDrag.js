@@ -1,6 +1,8 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
+// Screenfuls of rows that exist. A change renders them all, but a held row must outlast a long scroll.
+const WINDOW = { usual: 3, carrying: 21 };
 const EDGE = 48;
 const SCROLL_STEP = 8;
 
@@ -9,6 +11,7 @@ const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 /** Tracks the row under the finger, and scrolls the list while that row is near an edge. */
 export function useDrag({ count, rowHeight, onReorder }) {
   const held = useSharedValue(null);
+  const [carrying, setCarrying] = useState(false);
   const list = useRef(null);
   const viewport = useRef({ offset: 0, height: 0, content: 0 });
   const latest = useRef(null);
@@ -33,6 +36,7 @@ export function useDrag({ count, rowHeight, onReorder }) {
       const direction = top < EDGE ? -1 : Number(top + rowHeight > height - EDGE);
       const next = clamp(offset + direction * SCROLL_STEP, 0, Math.max(0, content - height));
       if (next !== offset && direction * finger.travel > 0) {
+        setCarrying(true);
         viewport.current.offset = next;
         list.current?.scrollToOffset({ offset: next, animated: false });
         follow();
@@ -65,6 +69,7 @@ export function useDrag({ count, rowHeight, onReorder }) {
           if (dropped && to !== from) await latest.current.onReorder(from, to);
         } finally {
           held.set(null);
+          setCarrying(false);
         }
       },
     };
@@ -72,6 +77,7 @@ export function useDrag({ count, rowHeight, onReorder }) {
 
   const listProps = {
     ref: list,
+    windowSize: carrying ? WINDOW.carrying : WINDOW.usual,
     scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y),
     onLayout: ({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height),

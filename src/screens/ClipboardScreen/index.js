@@ -10,7 +10,7 @@ import { useClipboard } from './useClipboard';
 
 export default function ClipboardScreen() {
   const styles = useStyles();
-  const { actions, premium, ...history } = useClipboard();
+  const { onAction, premium, ...history } = useClipboard();
   const { list } = history;
   const items = list.error ? [] : (list.items ?? []);
   const full = !premium && items.filter(({ pinned }) => !pinned).length >= FREE_LIMITS.clips;
@@ -21,7 +21,8 @@ export default function ClipboardScreen() {
         role="list"
         aria-label="Clipboard history"
         data={items}
-        renderItem={({ item }) => <ClipCard clip={item} {...actions} />}
+        renderItem={({ item }) => <ClipCard {...item} onAction={onAction} />}
+        windowSize={5}
         onEndReached={list.loadMore}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<ClipboardHeader {...history} />}

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { services } from '../../services';
@@ -51,12 +51,18 @@ export function useClipboard() {
 
   const togglePin = ({ id, pinned }) => (pinned ? clips.unpin(id) : clips.pin(id));
 
+  const actions = useRef(null);
+  useEffect(() => {
+    actions.current = { copy, togglePin, saveAsSnippet, remove };
+  });
+  const onAction = useCallback((name, clip) => actions.current[name](clip), []);
+
   return {
     list,
     retention,
     premium,
     setRetention,
     clearUnpinned,
-    actions: { copy, togglePin, saveAsSnippet, remove },
+    onAction,
   };
 }

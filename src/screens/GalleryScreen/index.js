@@ -42,7 +42,7 @@ export default function GalleryScreen({ navigation, route }) {
         <View style={box?.wide && styles.wideTop}>
           <TestField ref={testField} style={box?.wide ? styles.wideField : styles.field} />
           <View style={box?.wide && styles.fill}>
-            <ChipRow key={gallery.visits} label="Kinds of skin" style={styles.shelves}>
+            <ChipRow label="Kinds of skin" style={styles.shelves}>
               {SHELVES.map(({ id, name }) => (
                 <Chip key={id} label={name} selected={id === shelf} onPress={() => gallery.setShelf(id)} />
               ))}

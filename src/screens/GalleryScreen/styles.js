@@ -49,7 +49,6 @@ export const useStyles = createThemedStyles(({ colors, shadow }) => ({
   waiting: { padding: SPACE.xxl },
 
   overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', overflow: 'hidden' },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   sheet: {
     ...CONTENT_COLUMN,
     maxHeight: '100%',

@@ -13,9 +13,9 @@ import { builtInOn } from './shelves';
 export function useGallery(navigation, params) {
   const [shelf, setShelf] = useState(params?.shelf ?? SHELVES[0].id);
   const [previewId, setPreviewId] = useState(params?.previewId ?? null);
-  const [visit, setVisit] = useState({ params, count: 0 });
-  if (params?.shelf && params !== visit.params) {
-    setVisit({ params, count: visit.count + 1 });
+  const [followed, setFollowed] = useState(params);
+  if (params?.shelf && params !== followed) {
+    setFollowed(params);
     setShelf(params.shelf);
     setPreviewId(params.previewId ?? null);
   }
@@ -47,7 +47,6 @@ export function useGallery(navigation, params) {
   return {
     shelf,
     setShelf,
-    visits: visit.count,
     status,
     reload: workshop.load,
     skins: shown,

@@ -9,11 +9,16 @@ const fold = (text) =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
+// People know some languages by their layout: Pinyin, Zhuyin, Telex.
+const namesOf = ({ name, nativeName, layouts }) => [
+  name,
+  nativeName,
+  ...Object.values(layouts).map((layout) => layout.name),
+];
+
 const search = (query) =>
   Object.keys(LANGUAGES).filter((code) =>
-    [LANGUAGES[code].name, LANGUAGES[code].nativeName].some((name) =>
-      fold(name).includes(fold(query.trim())),
-    ),
+    namesOf(LANGUAGES[code]).some((name) => fold(name).includes(fold(query.trim()))),
   );
 
 export function useLanguages() {

@@ -18,7 +18,7 @@ export const BENEFITS = [
 /** What to add to the purchase state after Buy or Restore. The other outcomes change the state itself. */
 export const OUTCOME_MESSAGES = {
   unavailable: 'Store unavailable, try later',
-  cancelled: 'Purchase cancelled. You were not charged.',
+  cancelled: 'Purchase canceled. You were not charged.',
   none: 'No purchase was found for this account.',
   purchased: 'The store confirmed your purchase.',
 };

@@ -14,10 +14,10 @@ export function usePurchase() {
 
   useFocusEffect(
     useCallback(() => {
-      if (!billing.isPremium()) billing.loadPrice();
-      return () => setOutcome(null);
-    }, []),
+      if (!premium) billing.loadPrice();
+    }, [premium]),
   );
+  useFocusEffect(useCallback(() => () => setOutcome(null), []));
 
   const ask = (name, request) => async () => {
     setBusy(name);

@@ -64,7 +64,8 @@ export const useStyles = createThemedStyles(({ colors, shadow }) => ({
     boxShadow: `0 0 0 1px ${colors.hairline}`,
   },
   chosen: { borderColor: colors.accent },
-  tileName: { ...TYPE.tab, maxWidth: '100%', color: colors.muted },
+  // A long name may borrow from the room beside its neighbours' names.
+  tileName: { ...TYPE.tab, maxWidth: '120%', width: '120%', textAlign: 'center', color: colors.muted },
   gradientFace: { width: TILE_SIZE, height: TILE_SIZE },
   pictureFace: { width: '100%', height: 72 },
 

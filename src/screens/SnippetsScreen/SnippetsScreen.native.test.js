@@ -14,7 +14,7 @@ const { ConfirmProvider } = require('../../contexts/ConfirmContext');
 const { services } = require('../../services');
 const SnippetsScreen = require('.').default;
 
-const navigation = { isFocused: () => true, addListener: () => () => {} };
+const navigation = { isFocused: () => true, addListener: () => () => {}, setOptions: () => {} };
 const fire = (element, ...event) => act(async () => fireEvent(element, ...event));
 const press = async (name) => fire(await screen.findByRole('button', { name }), 'press');
 

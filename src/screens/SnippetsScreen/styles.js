@@ -1,9 +1,11 @@
+import { Platform, StyleSheet } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { CONTENT_COLUMN, RADIUS, SPACE } from '../../constants/layout';
 import { TYPE } from '../../constants/typography';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 
 export const ROW_HEIGHT = 72;
+export const HEADER_HEIGHT = 64;
 
 export const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
@@ -22,7 +24,13 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   text: { ...TYPE.body, color: colors.text },
   detail: { ...TYPE.detail, color: colors.muted },
   note: { ...TYPE.detail, padding: SPACE.sm, textAlign: 'center', color: colors.muted },
-  scrim: { backgroundColor: colors.scrim },
+  frame: { maxHeight: '100%' },
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'flex-end',
+    paddingTop: SPACE.xs,
+    ...Platform.select({ web: { overflow: 'clip' } }),
+  },
   sheet: {
     borderRadius: 0,
     borderTopLeftRadius: RADIUS.lg,
@@ -31,6 +39,7 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   },
   sheetHeader: {
     ...CONTENT_COLUMN,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -39,6 +48,19 @@ export const useStyles = createThemedStyles(({ colors }) => ({
   },
   sheetTitle: { ...TYPE.title, flex: 1, color: colors.text },
   form: { ...CONTENT_COLUMN, gap: SPACE.md, padding: SPACE.lg, paddingTop: 0 },
+  crampedForm: { maxWidth: '100%', paddingTop: SPACE.sm, paddingLeft: 60, paddingRight: 112 },
+  beside: {
+    position: 'absolute',
+    right: SPACE.lg,
+    bottom: SPACE.lg,
+    left: SPACE.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
   body: { height: 96 },
+  crampedBody: { height: 64, minHeight: 64 },
+  placeholders: { columnGap: 6 },
   label: { ...TYPE.label, color: colors.muted },
 }));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
@@ -7,7 +8,8 @@ import { useStyles } from '../styles';
 
 const copiedAtFormat = new Intl.DateTimeFormat(undefined, COPIED_AT_FORMAT);
 
-export function ClipCard({ clip, copy, togglePin, saveAsSnippet, remove }) {
+/** Takes the clip's fields one by one, so that reading the list again renders only the cards that changed. */
+export const ClipCard = memo(function ClipCard({ onAction, ...clip }) {
   const styles = useStyles();
   const { preview, pinned, copiedAt } = clip;
   return (
@@ -17,20 +19,24 @@ export function ClipCard({ clip, copy, togglePin, saveAsSnippet, remove }) {
       </Text>
       <View style={styles.actions}>
         <Text style={styles.time}>{pinned ? 'Pinned' : copiedAtFormat.format(copiedAt)}</Text>
-        <IconButton icon="copy-outline" label={`Copy ${preview}`} onPress={() => copy(clip)} />
+        <IconButton icon="copy-outline" label={`Copy ${preview}`} onPress={() => onAction('copy', clip)} />
         <IconButton
           icon={pinned ? 'pin' : 'pin-outline'}
           label={`${pinned ? 'Unpin' : 'Pin'} ${preview}`}
           active={pinned}
-          onPress={() => togglePin(clip)}
+          onPress={() => onAction('togglePin', clip)}
         />
         <IconButton
           icon="chatbox-ellipses-outline"
           label={`Save as snippet: ${preview}`}
-          onPress={() => saveAsSnippet(clip)}
+          onPress={() => onAction('saveAsSnippet', clip)}
         />
-        <IconButton icon="trash-outline" label={`Delete ${preview}`} onPress={() => remove(clip)} />
+        <IconButton
+          icon="trash-outline"
+          label={`Delete ${preview}`}
+          onPress={() => onAction('remove', clip)}
+        />
       </View>
     </Card>
   );
-}
+});

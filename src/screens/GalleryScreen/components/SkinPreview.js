@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { Pressable, ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { IconButton } from '../../../components/IconButton';
+import { Scrim } from '../../../components/Scrim';
 import { MOTION, SPACE } from '../../../constants/layout';
-import { useBackButton } from '../../../hooks/useBackButton';
+import { useSheetChrome } from '../../../hooks/useSheetChrome';
 import { KeyboardPreview } from '../../../keyboard/KeyboardPreview';
 import { describeSkin } from '../shelves';
 import { useStyles } from '../styles';
@@ -19,7 +20,7 @@ export function SkinPreview({ skin, box, worn, onClose, ...controlProps }) {
   const focused = useIsFocused();
   const [keyStyle, setKeyStyle] = useState(null);
   const tried = useMemo(() => (keyStyle ? { ...skin, keyStyle } : skin), [skin, keyStyle]);
-  useBackButton(focused, onClose);
+  useSheetChrome(onClose);
 
   const openness = useSharedValue(0);
   const fade = useAnimatedStyle(() => ({ opacity: openness.get() }));
@@ -51,7 +52,7 @@ export function SkinPreview({ skin, box, worn, onClose, ...controlProps }) {
 
   return (
     <Animated.View style={[styles.overlay, fade]} role="dialog" aria-label={skin.name}>
-      <Pressable style={styles.scrim} onPress={onClose} tabIndex={-1} aria-hidden />
+      <Scrim onPress={onClose} />
       {box.wide ? (
         <Animated.View style={[styles.wideSheet, rise]}>
           <View style={styles.wideStage}>{keyboard}</View>

@@ -24,7 +24,7 @@ export function SnippetEditor({ snippet, editable, categories, onSaved, onDelete
 
   return (
     <Sheet
-      title={snippet.id ? 'Edit snippet' : 'New snippet'}
+      title={snippet.id ? `${editable ? 'Edit' : 'View'} snippet` : 'New snippet'}
       form={form}
       canSave={editable}
       onClose={onClose}

@@ -1,0 +1,1 @@
+export const revealFocus = () => document.activeElement.scrollIntoView({ block: 'nearest' });
