@@ -60,7 +60,12 @@ export default function GalleryScreen({ navigation, route }) {
             ListHeaderComponent={<DraftReminder onOpen={() => navigation.navigate('SkinEditor')} />}
             ListEmptyComponent={
               isMine ? (
-                <MySkinsEmpty status={gallery.status} onRetry={gallery.reload} actions={actions} />
+                <MySkinsEmpty
+                  status={gallery.status}
+                  premium={gallery.premium}
+                  onRetry={gallery.reload}
+                  actions={actions}
+                />
               ) : null
             }
             ListFooterComponent={

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { host } from '../../../../modules/keyboard-host';
+import { SPACE } from '../../../constants/layout';
 import { services } from '../../../services';
 import { previewOf } from '../../../services/characters';
 import { useCategories, useSnippetList } from '../../../services/hooks/useLists';
@@ -55,6 +56,7 @@ export default function SnippetsPanel() {
               accent
               icon="add"
               label="Add a snippet"
+              style={{ paddingHorizontal: SPACE.lg }}
               onPress={() => host.openCompanion('snippets')}
             />
           </PanelEmpty>

@@ -4,6 +4,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { useStyles } from '../styles';
 
+const WAYS_TO_START = 'Start from a color, a picture, or your own photo or video.';
+
 function ImportButton({ actions, style }) {
   return (
     <Button
@@ -17,7 +19,7 @@ function ImportButton({ actions, style }) {
   );
 }
 
-export function MySkinsEmpty({ status, onRetry, actions }) {
+export function MySkinsEmpty({ status, premium, onRetry, actions }) {
   const styles = useStyles();
   const { colors } = useTheme();
   if (status === 'loading') return <ActivityIndicator style={styles.waiting} color={colors.accent} />;
@@ -32,7 +34,7 @@ export function MySkinsEmpty({ status, onRetry, actions }) {
     <EmptyState
       icon="brush-outline"
       title="No skins of your own yet"
-      message="Start from a color, a picture, or your own photo or video. Trying is free; saving needs Premium."
+      message={premium ? WAYS_TO_START : `${WAYS_TO_START} Trying is free; saving needs Premium.`}
     >
       <Button title="Make a skin" icon="add" onPress={() => actions.startFrom()} />
       <ImportButton actions={actions} />
