@@ -5,7 +5,7 @@ const LINEAR = Float64Array.from({ length: 256 }, (_, byte) => {
   return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
 });
 
-export const luminanceAt = ({ data }, pixel) =>
+const luminanceAt = ({ data }, pixel) =>
   0.2126 * LINEAR[data[pixel * 4]] +
   0.7152 * LINEAR[data[pixel * 4 + 1]] +
   0.0722 * LINEAR[data[pixel * 4 + 2]];

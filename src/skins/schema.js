@@ -21,7 +21,7 @@ const wholeNumber = (max) => {
 
 const oneOf = (ids) => v.picklist(ids, `must be one of ${ids.join(', ')}`);
 
-export const ColorSchema = matching(HEX, 'must be a color such as #1a2b3c');
+const ColorSchema = matching(HEX, 'must be a color such as #1a2b3c');
 
 export const SkinNameSchema = v.pipe(
   v.string('must be text'),

@@ -9,7 +9,7 @@ import {
 } from 'expo-iap';
 
 /** The id of the one-time product in Play Console. */
-export const PRODUCT_ID = 'premium';
+const PRODUCT_ID = 'premium';
 
 function answerFrom(purchases, otherwise) {
   const ours = purchases.filter(({ productId }) => productId === PRODUCT_ID);

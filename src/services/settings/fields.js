@@ -18,7 +18,7 @@ const whole = (label, initial, { min, max }) =>
   field(label, initial, v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max)));
 const id = v.pipe(v.string(), v.nonEmpty());
 
-export const PREMIUM_FIELDS = {
+const PREMIUM_FIELDS = {
   keyHeightPct: whole('the key height', 100, RANGES.keyHeightPct),
   keyWidthPortraitPct: whole('the portrait key width', 100, RANGES.keyWidthPortraitPct),
   keyWidthLandscapePct: whole('the landscape key width', 100, RANGES.keyWidthLandscapePct),

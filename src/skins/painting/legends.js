@@ -34,7 +34,7 @@ function hintPlace({ face, corner }, label) {
 }
 
 /** Where a key's label or icon and its hint go, measured from the key's top left. */
-export function legendPlaces(key, cap, shift) {
+function legendPlaces(key, cap, shift) {
   const { face } = cap;
   const label = labelOf(key, shift) ?? '';
   const centre = { x: face.x + face.width / 2, y: face.y + face.height / 2 };

@@ -26,7 +26,7 @@ function paintFloating(pen, outline, { fill }) {
 }
 
 /** Where a popup's centre goes: above its key, and inside the surface. */
-export function popupCentre(popupId, key, { width, headroom }) {
+function popupCentre(popupId, key, { width, headroom }) {
   const [side, up, down] = POPUPS[popupId].reach;
   return {
     x: clamp(key.x + key.width / 2, side + 1, width - side - 1),
