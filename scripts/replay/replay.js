@@ -8,6 +8,13 @@ import { createStepRunner, listClips } from './steps';
 // Opening SQLite costs more than most scenarios, so a finished scenario hands its storage on, emptied.
 const idleStorage = [];
 
+async function openStorage() {
+  const storage = await createTestStorage();
+  // Nothing else opens this file, and locking and journalling it are a large part of a short scenario.
+  await storage.connection.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY');
+  return storage;
+}
+
 async function resultOf(phone) {
   await phone.wait(LATE_MS);
   const { suggestions, shift, language } = phone.keyboard.view.getState();
@@ -28,7 +35,7 @@ async function resultOf(phone) {
  */
 export async function withPhone(input, visit, overrides) {
   const scenario = parseScenario(input);
-  const storage = idleStorage.pop() ?? (await createTestStorage());
+  const storage = idleStorage.pop() ?? (await openStorage());
   let phone;
   try {
     phone = await startPhone(scenario, storage, overrides);

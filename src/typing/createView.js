@@ -24,7 +24,7 @@ export function createView(session) {
     const shown = view.getState().suggestions;
     if (!suggestionsStale || stripHeld) return shown;
     suggestionsStale = false;
-    const fresh = session.environment.shown ? session.composer.suggest() : NONE;
+    const fresh = session.environment.shown && session.width ? session.composer.suggest() : NONE;
     return sameList(fresh, shown) ? shown : fresh;
   }
 

@@ -13,6 +13,7 @@ export const createPlainComposer = ({ field }) => ({
   pick: (text) => field.commit(text),
   backspace: () => false,
   enter: () => false,
+  endWord() {},
   settle: () => field.finish(),
   suggest: () => [],
   forget() {},

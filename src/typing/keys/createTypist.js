@@ -86,10 +86,15 @@ export function createTypist({ clock, session, board, shift, onStroke }) {
     if (!doubleSpace.takeBack(field) && !composer.backspace()) field.backspace();
   });
 
+  function endWord() {
+    session.composer.endWord();
+    session.composer.settle();
+  }
+
   const enter = stroke(() => {
     const { field, composer, traits } = session;
     if (composer.enter()) return;
-    composer.settle();
+    endWord();
     if (traits.enter.edit) field.signal(traits.enter.edit);
     else field.commit('\n');
     board.showLetters();
@@ -115,7 +120,10 @@ export function createTypist({ clock, session, board, shift, onStroke }) {
     interruptTaps: multiTap.interrupt,
     preview: (key, gesture) => inputFor(key, gesture).text,
     pick: stroke((text) => session.composer.pick(text)),
-    insert: settled((field, text) => field.commit(text)),
+    insert: stroke((text) => {
+      endWord();
+      session.field.commit(text);
+    }),
     replaceLine: settled((field, line, text) =>
       field.hasSelection() ? field.commit(text) : field.replace({ ...line, text }),
     ),

@@ -99,17 +99,13 @@ export function createEnglishComposer(context) {
     pick,
     settle,
     prepare: dictionary.prepare,
+    endWord: endings.learnWordInHand,
 
     backspace() {
       endKeystroke();
       if (endings.undo()) return true;
       if (field.hasSelection()) trail.clear();
       else trail.pop();
-      return false;
-    },
-
-    enter() {
-      endings.learnWordInHand();
       return false;
     },
 

@@ -107,3 +107,8 @@ describe('a forgotten word', () => {
     });
   });
 });
+
+test('a word that an emoji ends is learned, and one that the cursor leaves is not', async () => {
+  expect((await resultAfter({}, 'zorblax', { insert: '👍' })).learned).toEqual(['zorblax']);
+  expect((await resultAfter({}, 'zorblax', { slide: -2 })).learned).toEqual([]);
+});
