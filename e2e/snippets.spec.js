@@ -187,3 +187,21 @@ test('a new category is scrolled into view', async ({ app, page }) => {
     await expect(chip(page, name)).toBeInViewport({ ratio: 0.99 });
   }
 });
+
+test('a snippet is carried down a list that is several screens long', async ({ app, page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await app.open({ path: 'snippets', premium: true });
+  for (let count = 1; count <= 14; count += 1) await addSnippet(page, `Snippet ${count}`);
+
+  await button(page, 'Reorder Snippet 14').hover();
+  const { x } = await button(page, 'Reorder Snippet 14').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 20, 295, { steps: 24 });
+  await expect(button(page, 'Reorder Snippet 1')).toBeInViewport();
+  const list = page.getByRole('list', { name: 'Snippets', exact: true });
+  await expect
+    .poll(() => list.evaluate((all) => all.scrollHeight - all.clientHeight - all.scrollTop))
+    .toBeLessThan(2);
+  await page.mouse.up();
+  await expect(rows(page).last()).toHaveText(/Snippet 14/);
+});

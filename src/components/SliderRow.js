@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { SIZE } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
 import { Row } from './Row';
@@ -29,6 +29,8 @@ export function SliderRow({
       style={styles.slider}
       aria-label={title}
       aria-valuetext={shown}
+      // The native slider is a bare host component, which does not translate aria props.
+      {...Platform.select({ android: { accessibilityLabel: title, accessibilityValue: { text: shown } } })}
       value={value}
       minimumValue={min}
       maximumValue={max}

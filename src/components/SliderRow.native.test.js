@@ -24,3 +24,11 @@ test('a step made by TalkBack, which is no slide, is committed too', () => {
   send('onValueChange', 105);
   expect(onCommit.mock.calls).toEqual([[105]]);
 });
+
+test('the native slider has a name and a value for TalkBack', () => {
+  mount();
+  expect(screen.UNSAFE_getByType(Slider).props).toMatchObject({
+    accessibilityLabel: 'Key height',
+    accessibilityValue: { text: '100' },
+  });
+});
