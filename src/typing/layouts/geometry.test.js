@@ -120,6 +120,14 @@ test.each(['qwerty', '12key'])('swapped side columns put backspace on the left o
   expect(find(english({ swapSideColumns: true }, layout), 'backspace').x).toBeLessThan(20);
 });
 
+test.each([false, true])(
+  '12-key arrows point outwards when swapped side columns are %s',
+  (swapSideColumns) => {
+    const arrows = english({ swapSideColumns }, '12key').keys.filter(({ kind }) => kind === 'arrow');
+    expect(arrows.map(({ direction }) => direction)).toEqual(['left', 'right']);
+  },
+);
+
 test('the number row takes the digits off the top letters', () => {
   expect(find(english(), 'w')).toMatchObject({ hint: '2' });
   expect(find(english({ numberRow: true }), 'w')).toMatchObject({ hint: null });

@@ -34,8 +34,10 @@ function gridKey(description, definition) {
 /** A 12-key layout between its two function columns. */
 export function gridRows(definition, options) {
   const corner = options.hasLanguageKey ? LANGUAGE_KEY : periodKey(definition, options);
-  const starts = [LAYER_KEYS.symbols, arrowKey('left'), commaKey(definition, options), corner];
-  const ends = [BACKSPACE_KEY, arrowKey('right'), SMALL_SPACE_KEY, enterKey(options.enter)];
+  // The arrows keep pointing outward when the columns change sides.
+  const [startArrow, endArrow] = options.swapSides ? ['right', 'left'] : ['left', 'right'];
+  const starts = [LAYER_KEYS.symbols, arrowKey(startArrow), commaKey(definition, options), corner];
+  const ends = [BACKSPACE_KEY, arrowKey(endArrow), SMALL_SPACE_KEY, enterKey(options.enter)];
   return definition.grid.map((descriptions, row) => {
     const keys = descriptions.map((description) => gridKey(description, definition));
     return columnRow(starts[row], keys, ends[row], options);
