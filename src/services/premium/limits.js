@@ -5,5 +5,5 @@ export const LIMIT_MESSAGES = {
   snippets: `The free version holds ${FREE_LIMITS.snippets} snippets. Go Premium for as many as you like.`,
   clips: `The free version keeps the newest ${FREE_LIMITS.clips} copies. Premium keeps them all.`,
   pins: `The free version holds ${FREE_LIMITS.pins} pins. Unpin one, or go Premium for more.`,
-  readOnly: `Without Premium, only your first ${FREE_LIMITS.snippets} snippets can be edited. This one can still be inserted or deleted.`,
+  readOnly: `Without Premium, only your ${FREE_LIMITS.snippets} oldest snippets can be edited. This one can still be inserted or deleted.`,
 };
