@@ -66,6 +66,29 @@ test('a search carried from key to key agrees with one made afresh', () => {
   fc.assert(fc.property(keystrokes, agrees), { seed: 4, numRuns: 100 });
 });
 
+describe('the correction', () => {
+  const decoder = openDecoder(bytes);
+  const correctionOf = (before, text) =>
+    decoder.decode({
+      word: { text, before, startsSentence: false },
+      points: [],
+      letterKeys,
+      passed: [],
+      personal: null,
+      forgotten: [],
+      corrects: true,
+    }).correction;
+
+  test.each([
+    ['mends two taps on the wrong keys in a short word', 'thanks for ', 'yhr', 'the'],
+    ['leaves a rare word whose keys were hit squarely', 'ok ', 'np', null],
+    ['blames the finger before the spelling in a short word', 'I think ', 'hw', 'he'],
+    ['does not split a new word into an unlikely pair', 'we met the ', 'brickmakers', null],
+  ])('%s', (_, before, text, correction) => {
+    expect(correctionOf(before, text)).toBe(correction);
+  });
+});
+
 test('quality holds on text that the model has not seen', () => {
   const fingers = { spreadX: 0.32, spreadY: 0.2, seed: 20270104 };
   const sentences = measureSentences(bytes, readOwnLines('tuning-messages.txt'), fingers);
@@ -76,4 +99,11 @@ test('quality holds on text that the model has not seen', () => {
   const misspellings = measureMisspellings(bytes, readMisspellings(), fingers);
   expect(misspellings.misspellingsOffered).toBeGreaterThan(95);
   expect(misspellings.misspellingsFixed).toBeGreaterThan(90);
+});
+
+test('quality holds for low and for sloppy fingers', () => {
+  const errorsWith = (fingers) =>
+    measureSentences(bytes, readOwnLines('tuning-messages.txt'), { ...fingers, seed: 20270104 }).wordErrors;
+  expect(errorsWith({ spreadX: 0.32, spreadY: 0.2, down: 0.12 })).toBeLessThan(1.5);
+  expect(errorsWith({ spreadX: 0.4, spreadY: 0.28 })).toBeLessThan(3);
 });

@@ -95,6 +95,13 @@ export const CORRECTION = {
   realWordMargin: 1,
   // Just under the cost of a tap at the centre of the next key, and under TOUCH.sameKey.
   nearMiss: 4.75,
+  // A tap anywhere on a key beside the meant one, and the further lead that such a correction needs.
+  wideMiss: 9,
+  wideMissMargin: 2,
+  // Against a correction that lengthens or shortens a short word.
+  resizedShortWord: 1.5,
+  // The highest cost of the two words that a missed space is taken to have joined.
+  likelyPair: 18,
   // Against a correction to a new word that was typed only once.
   unprovenWord: 3,
   // The most that a correction may change.
