@@ -6,7 +6,7 @@ import { LIMIT_MESSAGES } from '../premium/limits';
 import * as queries from './queries';
 import { RETENTIONS } from './retention';
 
-export const MAX_CLIP_CHARACTERS = 100000;
+const MAX_CLIP_CHARACTERS = 100000;
 const TOO_LONG = 'That copy is longer than 100,000 characters, so it was left out of the history.';
 
 /**

@@ -15,7 +15,7 @@ export function sharedRow(keys, shares = keys.map(() => 1), weight = 1) {
 }
 
 /** Character keys on a grid of `columns`, centred between optional side keys. */
-export function flankedRow(keys, { columns, stretch, start, end }) {
+function flankedRow(keys, { columns, stretch, start, end }) {
   const sides = (start ? 1 : 0) + (end ? 1 : 0);
   const keyWidth = Math.min(stretch / columns, (1 - sides / columns) / keys.length);
   const spare = 1 - keyWidth * keys.length;
